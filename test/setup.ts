@@ -1,0 +1,15 @@
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+/** Friday. Tests start at this instant unless they set another. */
+const DEFAULT_NOW = new Date('2027-01-08T10:00:00Z');
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: DEFAULT_NOW });
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+});
