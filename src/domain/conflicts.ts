@@ -1,0 +1,42 @@
+import { toTimestamp } from './calendar';
+import type { Timestamp } from './calendar';
+import type { Reminder } from './reminder';
+import { isJsonObject } from './reminderSchema';
+import { compareStrings } from './sortedArray';
+
+function getVersionTimestamp({ deleted, deletedAt, updatedAt }: Reminder): Timestamp {
+  return deleted && deletedAt !== null && deletedAt > updatedAt ? deletedAt : updatedAt;
+}
+
+function sortObjectKeys(_key: string, value: unknown): unknown {
+  if (!isJsonObject(value)) return value;
+  return Object.fromEntries(
+    Object.entries(value).sort(([firstKey], [secondKey]) => compareStrings(firstKey, secondKey)),
+  );
+}
+
+function compareCanonicalJson(first: Reminder, second: Reminder): number {
+  // Every pull returns the device's own uploads, and sorting their keys would be wasted.
+  if (first === second || JSON.stringify(first) === JSON.stringify(second)) return 0;
+  return compareStrings(
+    JSON.stringify(first, sortObjectKeys),
+    JSON.stringify(second, sortObjectKeys),
+  );
+}
+
+/**
+ * The conflict rule for two versions of one reminder: the newer wins, then a tombstone, then the
+ * greater canonical JSON. Returns a positive number when `first` wins and 0 when they are equal.
+ */
+export function compareVersions(first: Reminder, second: Reminder): number {
+  return (
+    compareStrings(getVersionTimestamp(first), getVersionTimestamp(second)) ||
+    Number(first.deleted) - Number(second.deleted) ||
+    compareCanonicalJson(first, second)
+  );
+}
+
+/** Returns an `updatedAt` that wins over `previous`, even when this device's clock is slow. */
+export function getNextUpdatedAt(previous: Reminder, nowMs: number): Timestamp {
+  return toTimestamp(Math.max(nowMs, Date.parse(getVersionTimestamp(previous)) + 1));
+}

@@ -1,0 +1,110 @@
+import { UNTIMED_ALERT_TIME } from './alerts';
+import type { ClockTime, IsoDate, WallClock } from './calendar';
+import type { Frequency, RecurrenceRule, Reminder, Schedule } from './reminder';
+import { createReminder, updateReminder } from './reminderEdits';
+
+/** The values in the Editor. */
+export interface Draft extends Schedule {
+  readonly text: string;
+  readonly frequency: Frequency | null;
+}
+
+export const EMPTY_DRAFT: Draft = {
+  text: '',
+  dueDate: null,
+  dueTime: null,
+  leadMinutes: 0,
+  frequency: null,
+};
+
+export function toDraft({ text, dueDate, dueTime, leadMinutes, recurrenceRule }: Reminder): Draft {
+  return { text, dueDate, dueTime, leadMinutes, frequency: recurrenceRule?.frequency ?? null };
+}
+
+/** Applies `patch`. A time and a frequency need a date, and a lead needs a time. */
+export function patchDraft(draft: Draft, patch: Partial<Draft>): Draft {
+  const next = { ...draft, ...patch };
+  if (patch.dueDate === null) return { ...EMPTY_DRAFT, text: next.text };
+  return patch.dueTime === null ? { ...next, leadMinutes: 0 } : next;
+}
+
+/** The time that the Time switch starts from: the next full hour today, or else the morning. */
+export function getDefaultTime(dueDate: IsoDate | null, now: WallClock): ClockTime {
+  if (dueDate !== now.date) return UNTIMED_ALERT_TIME;
+  if (now.time >= '23:00') return '23:59';
+  const nextHour = Number(now.time.slice(0, 2)) + 1;
+  return `${String(nextHour).padStart(2, '0')}:00`;
+}
+
+function hasTextChanged(initialDraft: Draft, draft: Draft): boolean {
+  return draft.text.trim() !== initialDraft.text.trim();
+}
+
+function hasScheduleChanged(initialDraft: Draft, draft: Draft): boolean {
+  return (
+    draft.dueDate !== initialDraft.dueDate ||
+    draft.dueTime !== initialDraft.dueTime ||
+    draft.leadMinutes !== initialDraft.leadMinutes ||
+    draft.frequency !== initialDraft.frequency
+  );
+}
+
+export function hasDraftChanged(initialDraft: Draft, draft: Draft): boolean {
+  return hasTextChanged(initialDraft, draft) || hasScheduleChanged(initialDraft, draft);
+}
+
+function createRule({
+  frequency,
+  dueDate,
+  dueTime,
+  leadMinutes,
+}: Draft): RecurrenceRule | undefined {
+  if (frequency === null || dueDate === null) return undefined;
+  return { frequency, startDate: dueDate, dueTime, leadMinutes };
+}
+
+/** Only the values that the user changed reach `rule`: the occurrence may have been postponed. */
+function updateRule(
+  rule: RecurrenceRule | undefined,
+  initialDraft: Draft,
+  draft: Draft,
+): RecurrenceRule | undefined {
+  const draftRule = createRule(draft);
+  if (!draftRule || draftRule.frequency !== rule?.frequency) return draftRule;
+  const isDateChanged = draft.dueDate !== initialDraft.dueDate;
+  const isTimeChanged =
+    draft.dueTime !== initialDraft.dueTime || draft.leadMinutes !== initialDraft.leadMinutes;
+  const { startDate } = isDateChanged ? draftRule : rule;
+  const { dueTime, leadMinutes } = isTimeChanged ? draftRule : rule;
+  return { ...rule, startDate, dueTime, leadMinutes };
+}
+
+function getSchedule({ dueDate, dueTime, leadMinutes }: Draft): Schedule {
+  return { dueDate, dueTime, leadMinutes };
+}
+
+export function createReminderFromDraft(id: string, draft: Draft, nowMs: number): Reminder {
+  const text = draft.text.trim();
+  const recurrenceRule = createRule(draft);
+  return createReminder(id, { text, ...getSchedule(draft), recurrenceRule }, nowMs);
+}
+
+/**
+ * Writes the differences between `initialDraft` and `draft` onto `reminder`, which sync may have
+ * changed or deleted in the meantime. Date, time, lead and recurrence count as one group.
+ */
+export function applyDraft(
+  reminder: Reminder,
+  initialDraft: Draft,
+  draft: Draft,
+  nowMs: number,
+): Reminder {
+  const recurrenceRule = updateRule(reminder.recurrenceRule, initialDraft, draft);
+  const patch = {
+    deleted: false,
+    deletedAt: null,
+    ...(hasTextChanged(initialDraft, draft) && { text: draft.text.trim() }),
+    ...(hasScheduleChanged(initialDraft, draft) && { ...getSchedule(draft), recurrenceRule }),
+  };
+  return updateReminder(reminder, patch, nowMs);
+}

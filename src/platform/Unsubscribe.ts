@@ -1,0 +1,2 @@
+/** Removes the handler that an `on…` method registered. */
+export type Unsubscribe = () => void;
