@@ -1,0 +1,57 @@
+import type { KeyValueStorage } from '../platform/KeyValueStorage';
+
+/** The new value of each key; `null` removes the key. */
+export type StorageEntries = Map<string, string | null>;
+
+export type WriteResult = { isPersisted: true } | { isPersisted: false; error: unknown };
+
+/**
+ * Runs writes in order. The entries of a failed write stay pending and join the next write, so a
+ * later entry, such as a change token, is never stored without the entries before it.
+ */
+export class StorageWriter {
+  private pendingEntries: StorageEntries = new Map();
+  private lastWrite = Promise.resolve(true);
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly onResult: (result: WriteResult) => void,
+  ) {}
+
+  /** Resolves to true once `entries` are stored, and to false when they are still pending. */
+  write(entries: StorageEntries): Promise<boolean> {
+    entries.forEach((value, key) => this.pendingEntries.set(key, value));
+    return this.flush();
+  }
+
+  /** Writes the pending entries, and resolves to true when they are stored. */
+  flush(): Promise<boolean> {
+    this.lastWrite = this.lastWrite.then(() => this.writePendingEntries());
+    return this.lastWrite;
+  }
+
+  private async writePendingEntries(): Promise<boolean> {
+    const entries = this.pendingEntries;
+    if (entries.size === 0) return true;
+    this.pendingEntries = new Map();
+
+    const removedKeys: string[] = [];
+    const values = new Map<string, string>();
+    entries.forEach((value, key) => {
+      if (value === null) removedKeys.push(key);
+      else values.set(key, value);
+    });
+
+    try {
+      // Removals go first: after a kill between the two calls, the old token repeats them.
+      if (removedKeys.length > 0) await this.storage.removeMany(removedKeys);
+      if (values.size > 0) await this.storage.setMany(values);
+    } catch (error) {
+      this.pendingEntries = new Map([...entries, ...this.pendingEntries]);
+      this.onResult({ isPersisted: false, error });
+      return false;
+    }
+    this.onResult({ isPersisted: true });
+    return true;
+  }
+}
