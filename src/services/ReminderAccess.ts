@@ -1,0 +1,20 @@
+import type { Reminder } from '../domain/reminder';
+import type { ReminderChanges } from '../storage/ReminderRepository';
+import type { StoredReminder } from '../storage/storedReminder';
+import type { SyncState } from '../storage/syncState';
+
+/** How services read and change reminders. Every change in the app takes this one path. */
+export interface ReminderAccess {
+  /** Returns a live view of every record by id, tombstones included. */
+  getReminders: () => ReadonlyMap<string, StoredReminder>;
+  /** Also finds a tombstone. */
+  findReminder: (id: string) => Reminder | undefined;
+  /** Returns the reminders that are neither done nor deleted, in `compareBySchedule` order. */
+  getOpenReminders: () => readonly Reminder[];
+  getSyncState: () => SyncState;
+  /**
+   * Updates the store synchronously, persists, then reconciles notifications and requests a sync.
+   * Resolves to false when the write failed: the app shows that, and the next write repeats it.
+   */
+  applyReminderChanges: (changes: ReminderChanges) => Promise<boolean>;
+}
