@@ -1,0 +1,27 @@
+import { useWindowDimensions } from 'react-native';
+import type { ColorName } from '../theme/colors';
+import { NARROW_LAYOUT_MAX_WIDTH } from '../theme/metrics';
+import { MAX_HEADER_FONT_SCALE } from '../theme/typography';
+import { Text } from './Text';
+
+interface TitleProps {
+  color?: ColorName;
+  children: string;
+}
+
+/** A screen's title, on one line. */
+export function Title({ color, children }: TitleProps) {
+  const isNarrow = useWindowDimensions().width <= NARROW_LAYOUT_MAX_WIDTH;
+  return (
+    <Text
+      role="heading"
+      variant={isNarrow ? 'narrowTitle' : 'title'}
+      color={color}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+    >
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,13 @@
+import { createStylesHook } from '../../theme/createStylesHook';
+
+export const useStyles = createStylesHook(({ colors, sizes, spacing }) => ({
+  options: { padding: spacing.screen, paddingTop: spacing.sm },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: sizes.field,
+    paddingHorizontal: spacing.screen,
+  },
+  pressedOption: { backgroundColor: colors.surfacePressed },
+}));

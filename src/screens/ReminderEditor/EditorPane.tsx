@@ -1,0 +1,33 @@
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { openNewReminder } from '../../redux/thunks/editorThunks';
+import { EditorForm } from './components/EditorForm';
+
+/** The Editor beside the list, in the split layout. */
+export function EditorPane() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const dispatch = useAppDispatch();
+  const isOpen = useAppSelector((state) => state.editor.isOpen);
+  const formKey = useAppSelector((state) => state.editor.formKey);
+  return (
+    <View style={{ flex: 1, paddingTop: insets.top }}>
+      {isOpen ? (
+        <EditorForm key={formKey} />
+      ) : (
+        <EmptyState
+          icon={SquarePen}
+          title={t('editor.nothingSelectedTitle')}
+          message={t('editor.nothingSelectedMessage')}
+        >
+          <Button label={t('editor.writeReminder')} onPress={() => dispatch(openNewReminder({}))} />
+        </EmptyState>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+import { EmptyState } from '../../../components/EmptyState';
+import { GroupedList } from '../../../components/GroupedList';
+import { isSection } from '../../../domain/listItems';
+import type { ListItem } from '../../../domain/listItems';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { selectListItems } from '../../../redux/selectors/listSelectors';
+import { syncNow } from '../../../redux/thunks/syncThunks';
+import { useTheme } from '../../../theme/theme';
+import { useRowMotion } from '../useRowMotion';
+import { useScrollTarget } from '../useScrollTarget';
+import { AnimatedCell, RowMotionContext } from './AnimatedCell';
+import { DueSectionHeader } from './DueSectionHeader';
+import { ReminderRow } from './ReminderRow';
+
+function renderItem({ item }: { item: ListItem }) {
+  return isSection(item) ? <DueSectionHeader section={item} /> : <ReminderRow reminder={item} />;
+}
+
+/** `bottomInset` is the height of the controls that float over the end of the list. */
+export function ReminderList({ bottomInset }: { bottomInset: number }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const dispatch = useAppDispatch();
+  const items = useAppSelector(selectListItems);
+  const filterText = useAppSelector((state) => state.list.filterText);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const { isRowMotionEnabled, stopRowMotion } = useRowMotion(listRef);
+  useScrollTarget(listRef, items, bottomInset);
+
+  const handleRefresh = async () => {
+    setIsRefreshing(true);
+    await dispatch(syncNow());
+    setIsRefreshing(false);
+  };
+
+  return (
+    <RowMotionContext value={isRowMotionEnabled}>
+      <GroupedList
+        listRef={listRef}
+        data={items}
+        renderItem={renderItem}
+        filterText={filterText}
+        bottomInset={bottomInset}
+        CellRendererComponent={AnimatedCell}
+        onScroll={stopRowMotion}
+        emptyState={
+          <EmptyState
+            icon={BellRing}
+            title={t('list.emptyTitle')}
+            message={t('list.emptyMessage')}
+          />
+        }
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={() => void handleRefresh()}
+            tintColor={colors.accentStrong}
+            colors={[colors.accentStrong]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+      />
+    </RowMotionContext>
+  );
+}
