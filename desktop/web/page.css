@@ -1,0 +1,48 @@
+@font-face {
+  font-family: Inter-Medium;
+  src: url('../../assets/fonts/Inter-Medium.ttf');
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../../assets/fonts/Inter-SemiBold.ttf');
+}
+@font-face {
+  font-family: Inter-Bold;
+  src: url('../../assets/fonts/Inter-Bold.ttf');
+}
+@font-face {
+  font-family: Inter-ExtraBold;
+  src: url('../../assets/fonts/Inter-ExtraBold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  -webkit-font-smoothing: antialiased;
+  -webkit-user-select: none;
+  user-select: none;
+}
+
+input,
+textarea {
+  outline: none;
+  caret-color: var(--accent);
+  -webkit-user-select: text;
+  user-select: text;
+}
+
+textarea {
+  field-sizing: content;
+}
+
+[role]:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+}

@@ -1,0 +1,3 @@
+import { createViteConfig } from '../desktop/web/createViteConfig.mts';
+
+export default createViteConfig(import.meta.dirname);
