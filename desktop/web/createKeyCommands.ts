@@ -27,9 +27,9 @@ const ROW_COMMANDS: Record<string, KeyCommand> = {
   Delete: 'deleteSelected',
 };
 
-const CONTROL_SELECTOR = 'input, textarea, select, button, [tabindex="0"]';
+const CONTROL_SELECTOR = 'input, textarea, button, [tabindex="0"]';
 /** Controls that use the arrow keys themselves. */
-const ARROW_CONTROL_SELECTOR = 'textarea, select, [role="grid"] *';
+const ARROW_CONTROL_SELECTOR = 'textarea, [role="spinbutton"], [role="grid"] *';
 /** react-native-web presses these on Return but not on Space. */
 const CHECKABLE_SELECTOR = '[role="checkbox"], [role="radio"], [role="switch"]';
 

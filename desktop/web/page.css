@@ -46,3 +46,13 @@ textarea {
   outline: 2px solid var(--accent);
   outline-offset: -2px;
 }
+
+* {
+  scrollbar-width: thin;
+}
+
+@media (hover: hover) {
+  :is([role='button'], [role='radio']):not([aria-disabled='true']):hover {
+    background-image: linear-gradient(rgb(128 128 128 / 9%), rgb(128 128 128 / 9%));
+  }
+}

@@ -1,0 +1,46 @@
+import { DayPicker } from 'react-day-picker';
+import type { DayPickerLocale } from 'react-day-picker';
+import { ar, de, enGB, es, fr, it, ja, ko, ptBR, tr, uk, zhCN } from 'react-day-picker/locale';
+import 'react-day-picker/style.css';
+import { ISO_DATE_FORMAT, toTimestamp } from '../../src/domain/calendar';
+import type { Language } from '../../src/domain/language';
+import { useAppSelector } from '../../src/hooks/useAppStore';
+import type { DateTimePickerProps } from '../../src/platform/DateTimePicker';
+import { selectToday } from '../../src/redux/selectors/listSelectors';
+import { selectLanguage } from '../../src/redux/selectors/settingsSelectors';
+import { useTheme } from '../../src/theme/theme';
+
+const LOCALES: Record<Language, DayPickerLocale> = {
+  en: enGB,
+  uk,
+  zh: zhCN,
+  es,
+  pt: ptBR,
+  ja,
+  tr,
+  fr,
+  de,
+  it,
+  ar,
+  ko,
+};
+
+/** Works in UTC, where a `Date` maps to one wall-clock date in every time zone. */
+export function Calendar({ value, onChange }: Pick<DateTimePickerProps, 'value' | 'onChange'>) {
+  const { direction } = useTheme();
+  const language = useAppSelector(selectLanguage);
+  const today = useAppSelector(selectToday);
+  return (
+    <DayPicker
+      mode="single"
+      required
+      timeZone="UTC"
+      locale={LOCALES[language]}
+      dir={direction}
+      today={new Date(today)}
+      selected={new Date(value)}
+      defaultMonth={new Date(value)}
+      onSelect={(date) => onChange(toTimestamp(date.getTime()).slice(0, ISO_DATE_FORMAT.length))}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
+import { Icon } from '../../src/components/Icon';
+
+const KEY_DIRECTIONS: Record<string, 1 | -1> = { ArrowUp: 1, ArrowDown: -1 };
+
+export function padToTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+interface NumberSegmentProps {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  step: number;
+  onChange: (value: number) => void;
+}
+
+/** The hour or the minute: typed, or stepped with the arrows, which wrap around. */
+export function NumberSegment({ label, value, min, max, step, onChange }: NumberSegmentProps) {
+  const [typedDigits, setTypedDigits] = useState<string | null>(null);
+
+  const stepValue = (direction: 1 | -1) => {
+    const roundToStep = direction === 1 ? Math.floor : Math.ceil;
+    const steppedValue = (roundToStep(value / step) + direction) * step;
+    const valueCount = max - min + 1;
+    setTypedDigits(null);
+    onChange(min + ((steppedValue - min + valueCount) % valueCount));
+  };
+  const handleTyping = (text: string) => {
+    const digits = text.replace(/\D/g, '').slice(-2);
+    if (Number(digits) > max) return;
+    setTypedDigits(digits);
+    if (digits !== '' && Number(digits) >= min) onChange(Number(digits));
+  };
+  // The keyboard and screen readers step the field itself, so the buttons are for the pointer.
+  const renderStepButton = (direction: 1 | -1) => (
+    <button type="button" aria-hidden tabIndex={-1} onClick={() => stepValue(direction)}>
+      <Icon icon={direction === 1 ? ChevronUp : ChevronDown} color="accentStrong" />
+    </button>
+  );
+
+  return (
+    <div className="number-segment">
+      {renderStepButton(1)}
+      <input
+        role="spinbutton"
+        inputMode="numeric"
+        aria-label={label}
+        aria-valuemin={min}
+        aria-valuemax={max}
+        aria-valuenow={value}
+        value={typedDigits ?? padToTwoDigits(value)}
+        onFocus={(event) => event.target.select()}
+        onBlur={() => setTypedDigits(null)}
+        onChange={(event) => handleTyping(event.target.value)}
+        onKeyDown={(event) => {
+          const direction = KEY_DIRECTIONS[event.key];
+          if (!direction) return;
+          event.preventDefault();
+          stepValue(direction);
+        }}
+      />
+      {renderStepButton(-1)}
+    </div>
+  );
+}
