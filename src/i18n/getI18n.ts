@@ -3,6 +3,8 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import type { i18n } from 'i18next';
 import type { Language } from '../domain/language';
+import { ar } from './locales/ar';
+import { de } from './locales/de';
 import { en } from './locales/en';
 
 declare module 'i18next' {
@@ -21,7 +23,7 @@ export function getI18n(language: Language): i18n {
     void instance.init({
       lng: language,
       fallbackLng: 'en',
-      resources: { en: { translation: en } },
+      resources: { en: { translation: en }, de: { translation: de }, ar: { translation: ar } },
       initAsync: false,
       // Strings are never rendered as HTML.
       interpolation: { escapeValue: false },
