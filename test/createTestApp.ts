@@ -1,6 +1,7 @@
 import type { Reminder } from '../src/domain/reminder';
 import type { Settings } from '../src/domain/settings';
 import { toEpochMs } from '../src/domain/timeZone';
+import type { NotificationPermission } from '../src/platform/NotificationScheduler';
 import { createAppStore } from '../src/redux/createAppStore';
 import { ReminderRepository } from '../src/storage/ReminderRepository';
 import { SETTINGS_KEY } from '../src/storage/storageFormat';
@@ -19,6 +20,7 @@ export interface TestAppOptions extends Partial<FakeServices> {
   /** In storage before the launch, and queued for upload. */
   reminders?: readonly Reminder[];
   settings?: Partial<Settings>;
+  permission?: NotificationPermission;
 }
 
 /** Sets the clock to the local `YYYY-MM-DDTHH:mm` in `timeZone`, without running timers. */
@@ -32,29 +34,48 @@ export async function flushPromises() {
   await jest.advanceTimersByTimeAsync(0);
 }
 
-/** Launches the real store and services on fakes, without a React tree. */
-export async function createTestApp(options: TestAppOptions = {}) {
-  const { now, timeZone, reminders = [], settings, ...overrides } = options;
+/** Starts the real store and services on fakes, and returns before storage has loaded. */
+export function launchTestApp(options: TestAppOptions = {}) {
+  const { now, timeZone, reminders = [], settings, permission, ...overrides } = options;
   const timeProvider = overrides.timeProvider ?? new FakeTimeProvider(timeZone);
   const services = { ...createFakeServices(timeProvider), ...overrides };
   if (now) setLocalTime(now, timeProvider.timeZone);
   buildStorageEntries(reminders).forEach((json, key) => services.storage.values.set(key, json));
   if (settings) services.storage.values.set(SETTINGS_KEY, JSON.stringify(settings));
+  if (permission) services.scheduler.permission = permission;
 
-  const store = createAppStore(services);
-  await flushPromises();
-  return { ...services, services, store };
+  return { ...services, services, store: createAppStore(services) };
 }
 
-export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
+export type TestApp = ReturnType<typeof launchTestApp>;
 
-/** Launches the app again on a copy of the storage of `app`, as after a kill. */
-export function restartTestApp(app: TestApp, options: TestAppOptions = {}) {
+/** Launches the real store and services on fakes, without a React tree. */
+export async function createTestApp(options: TestAppOptions = {}) {
+  const app = launchTestApp(options);
+  await flushPromises();
+  return app;
+}
+
+/** Kills `app` and starts it again on copies of its storage and notifications, without waiting. */
+export function relaunchTestApp(app: TestApp, options: TestAppOptions = {}) {
   app.cloudStore.disconnect();
   app.lifecycle.setActive(false);
-  const storage = new FakeStorage(app.storage.values);
-  const cloudStore = new FakeCloudStore(app.cloudStore.cloud);
-  return createTestApp({ storage, cloudStore, timeZone: app.timeProvider.timeZone, ...options });
+  const timeProvider =
+    options.timeProvider ?? new FakeTimeProvider(options.timeZone ?? app.timeProvider.timeZone);
+  return launchTestApp({
+    storage: new FakeStorage(app.storage.values),
+    cloudStore: new FakeCloudStore(app.cloudStore.cloud),
+    scheduler: app.scheduler.copyForRelaunch(timeProvider),
+    timeProvider,
+    ...options,
+  });
+}
+
+/** Launches the app again as after a kill, and waits until it is idle. */
+export async function restartTestApp(app: TestApp, options: TestAppOptions = {}) {
+  const restartedApp = relaunchTestApp(app, options);
+  await flushPromises();
+  return restartedApp;
 }
 
 /** Returns the records that a new launch would read from `storage`, by id. */
