@@ -2,6 +2,7 @@ import uuid from 'react-native-uuid';
 import { CloudError } from '../CloudError';
 import { getRecordResult, hasErrorCode, unwrapResult } from './CloudKitDatabase';
 import type { CloudKitDatabase } from './CloudKitDatabase';
+import { toCloudError } from './toCloudError';
 
 /**
  * The record whose payload is the `zoneGenerationId`. CloudKit itself does not tell a recreated
