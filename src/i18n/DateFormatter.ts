@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import 'dayjs/locale/ar';
 import 'dayjs/locale/de';
 import 'dayjs/locale/es';
@@ -5,10 +6,11 @@ import 'dayjs/locale/fr';
 import 'dayjs/locale/it';
 import 'dayjs/locale/ja';
 import 'dayjs/locale/ko';
-import 'dayjs/locale/pt';
+import 'dayjs/locale/pt-br';
 import 'dayjs/locale/tr';
 import 'dayjs/locale/uk';
 import 'dayjs/locale/zh';
+import advancedFormat from 'dayjs/plugin/advancedFormat';
 import type { TFunction } from 'i18next';
 import { addDays, toCalendarDay } from '../domain/calendar';
 import type { ClockTime, IsoDate } from '../domain/calendar';
@@ -16,10 +18,24 @@ import type { Language } from '../domain/language';
 import type { ClockFormat } from '../domain/settings';
 import { getI18n } from './getI18n';
 
+// Adds the token `Do`, for the French "1er janvier".
+dayjs.extend(advancedFormat);
+
 type DateStyle = 'compactDate' | 'shortDate' | 'longDate';
 
 const NOON_HOUR = 12;
 const YEAR_LENGTH = 4;
+
+/** dayjs's `pt` locale omits the accent of "sáb". */
+function getDayjsLocale(language: Language): string {
+  return language === 'pt' ? 'pt-br' : language;
+}
+
+/** Japanese counts each half of the day from 0 (午後0:30); the other languages count from 12. */
+function toTwelveHour(hour: number, language: Language): number {
+  const halfDayHour = hour % NOON_HOUR;
+  return halfDayHour === 0 && language !== 'ja' ? NOON_HOUR : halfDayHour;
+}
 
 /** Formats wall-clock values in one language and clock format, relative to `today`. */
 export class DateFormatter {
@@ -44,7 +60,7 @@ export class DateFormatter {
     if (this.clockFormat === '24h') return time;
     const hour = Number(time.slice(0, 2));
     const key = hour < NOON_HOUR ? 'formats.timeBeforeNoon' : 'formats.timeAfterNoon';
-    return this.t(key, { time: `${hour % NOON_HOUR || NOON_HOUR}${time.slice(2)}` });
+    return this.t(key, { time: `${toTwelveHour(hour, this.language)}${time.slice(2)}` });
   }
 
   formatWeekday(date: IsoDate): string {
@@ -81,7 +97,7 @@ export class DateFormatter {
   }
 
   private formatPattern(date: IsoDate, pattern: string): string {
-    const text = toCalendarDay(date).locale(this.language).format(pattern);
+    const text = toCalendarDay(date).locale(getDayjsLocale(this.language)).format(pattern);
     return text.charAt(0).toUpperCase() + text.slice(1);
   }
 }

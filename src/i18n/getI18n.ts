@@ -3,9 +3,9 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import type { i18n } from 'i18next';
 import type { Language } from '../domain/language';
-import { ar } from './locales/ar';
-import { de } from './locales/de';
+import { addTimePrefix } from './addTimePrefix';
 import { en } from './locales/en';
+import { TRANSLATIONS } from './translations';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -23,11 +23,12 @@ export function getI18n(language: Language): i18n {
     void instance.init({
       lng: language,
       fallbackLng: 'en',
-      resources: { en: { translation: en }, de: { translation: de }, ar: { translation: ar } },
+      resources: { en: { translation: en }, [language]: { translation: TRANSLATIONS[language] } },
       initAsync: false,
       // Strings are never rendered as HTML.
       interpolation: { escapeValue: false },
     });
+    instance.services.formatter?.add('timePrefix', (time: string) => addTimePrefix(time, language));
     instances.set(language, instance);
   }
   return instance;
