@@ -1,8 +1,10 @@
-import { toTimestamp } from './calendar';
+import { DAY_MS, toTimestamp } from './calendar';
 import type { Timestamp } from './calendar';
 import type { Reminder } from './reminder';
 import { isJsonObject } from './reminderSchema';
 import { compareStrings } from './sortedArray';
+
+const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
 
 function getVersionTimestamp({ deleted, deletedAt, updatedAt }: Reminder): Timestamp {
   return deleted && deletedAt !== null && deletedAt > updatedAt ? deletedAt : updatedAt;
@@ -39,4 +41,11 @@ export function compareVersions(first: Reminder, second: Reminder): number {
 /** Returns an `updatedAt` that wins over `previous`, even when this device's clock is slow. */
 export function getNextUpdatedAt(previous: Reminder, nowMs: number): Timestamp {
   return toTimestamp(Math.max(nowMs, Date.parse(getVersionTimestamp(previous)) + 1));
+}
+
+/** True for a tombstone that is due to be purged. */
+export function isExpiredTombstone(reminder: Reminder, nowMs: number): boolean {
+  return (
+    reminder.deleted && nowMs - Date.parse(getVersionTimestamp(reminder)) > TOMBSTONE_LIFETIME_MS
+  );
 }

@@ -1,5 +1,4 @@
 import type { SyncContext } from './SyncContext';
-import { verifyAccount } from './verifyAccount';
 
 /**
  * Creates the zone if it is missing. When its generation is new to this device, queues every
@@ -7,8 +6,6 @@ import { verifyAccount } from './verifyAccount';
  */
 export async function adoptCurrentZone(context: SyncContext): Promise<boolean> {
   const { cloudStore, reminderAccess } = context;
-  // A zone also goes missing when the account is switched in the middle of a run.
-  const accountId = await verifyAccount(context);
   const zoneGenerationId = await cloudStore.ensureZone();
   const syncState = reminderAccess.getSyncState();
   if (zoneGenerationId === syncState.zoneGenerationId) return false;
@@ -18,7 +15,7 @@ export async function adoptCurrentZone(context: SyncContext): Promise<boolean> {
     .map(({ reminder }) => reminder);
   await reminderAccess.applyReminderChanges({
     queued,
-    syncState: { ...syncState, accountId, zoneGenerationId, changeToken: null },
+    syncState: { ...syncState, zoneGenerationId, changeToken: null },
   });
   return true;
 }

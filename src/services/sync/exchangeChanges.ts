@@ -1,5 +1,5 @@
 import { adoptCurrentZone } from './adoptCurrentZone';
-import { CloudError, hasCloudErrorCode } from './CloudError';
+import { hasCloudErrorCode } from './CloudError';
 import { pullChanges } from './pullChanges';
 import { purgeUploadedTombstones } from './purgeTombstones';
 import { pushQueue } from './pushQueue';
@@ -7,12 +7,10 @@ import type { SyncContext } from './SyncContext';
 
 async function pushThenPull(context: SyncContext) {
   // A refused record, as in a full iCloud, does not keep other devices' changes from arriving.
-  const failure = await pushQueue(context);
-  if (!failure?.retryAfterMs || failure.code === 'quotaExceeded') {
-    await pullChanges(context);
-    await purgeUploadedTombstones(context);
-  }
-  if (failure) throw new CloudError(failure.code, 'A record was not saved.', failure.retryAfterMs);
+  const pushError = await pushQueue(context);
+  await pullChanges(context);
+  await purgeUploadedTombstones(context);
+  if (pushError) throw pushError;
 }
 
 /** One sync run: pushes, pulls and purges. A missing zone is created and refilled. */

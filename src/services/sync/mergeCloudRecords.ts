@@ -1,24 +1,44 @@
-import { compareVersions } from '../../domain/conflicts';
+import { compareVersions, isExpiredTombstone } from '../../domain/conflicts';
 import type { Reminder } from '../../domain/reminder';
-import type { StoredReminder } from '../../storage/storedReminder';
+import type { SyncContext } from './SyncContext';
 
-/**
- * Returns the versions to store as synced: each cloud record that wins over the local one, and
- * each queued local version that the cloud already holds.
- */
-export function mergeCloudRecords(
-  cloudRecords: readonly Reminder[],
-  localRecords: ReadonlyMap<string, StoredReminder>,
-): Reminder[] {
-  const syncedById = new Map<string, Reminder>();
-  for (const cloudRecord of cloudRecords) {
-    const { id } = cloudRecord;
-    const localRecord = localRecords.get(id);
-    const current = syncedById.get(id) ?? localRecord?.reminder;
-    const order = current ? compareVersions(cloudRecord, current) : 1;
-    if (order > 0) syncedById.set(id, cloudRecord);
-    else if (current && order === 0 && localRecord?.queueSequence !== null)
-      syncedById.set(id, current);
+/** A page can repeat a record. */
+function getNewestVersions(records: readonly Reminder[]): Map<string, Reminder> {
+  const newestById = new Map<string, Reminder>();
+  for (const record of records) {
+    const duplicate = newestById.get(record.id);
+    if (!duplicate || compareVersions(record, duplicate) > 0) newestById.set(record.id, record);
   }
-  return Array.from(syncedById.values());
+  return newestById;
+}
+
+/** Compares the versions that the cloud holds with this device's, and returns what to store. */
+export function mergeCloudRecords(
+  { reminderAccess, timeProvider }: SyncContext,
+  cloudRecords: readonly Reminder[],
+): { synced: Reminder[]; queued: Reminder[] } {
+  const localRecords = reminderAccess.getReminders();
+  const synced: Reminder[] = [];
+  const queued: Reminder[] = [];
+
+  for (const cloudRecord of getNewestVersions(cloudRecords).values()) {
+    const localRecord = localRecords.get(cloudRecord.id);
+    if (!localRecord) {
+      synced.push(cloudRecord);
+      continue;
+    }
+    const { reminder, queueSequence } = localRecord;
+    const isQueued = queueSequence !== null;
+    const order = compareVersions(cloudRecord, reminder);
+    if (order > 0) {
+      synced.push(cloudRecord);
+    } else if (order === 0 && isQueued) {
+      synced.push(reminder);
+    } else if (order < 0 && !isQueued) {
+      // The cloud purged the record, and an import or an old queued edit has restored it since.
+      if (isExpiredTombstone(reminder, timeProvider.getNowMs())) synced.push(cloudRecord);
+      else queued.push(reminder);
+    }
+  }
+  return { synced, queued };
 }

@@ -5,32 +5,35 @@ import { CloudError, hasCloudErrorCode } from './CloudError';
 import { mergeCloudRecords } from './mergeCloudRecords';
 import type { SyncContext } from './SyncContext';
 
+async function verifyZoneGeneration(context: SyncContext) {
+  const isNewZone = await adoptCurrentZone(context);
+  if (isNewZone) throw new CloudError('zoneMissing', 'The zone has a new zoneGenerationId.');
+}
+
 async function fetchPage(context: SyncContext, since: string | null): Promise<ChangePage> {
   const page = await context.cloudStore.pullChanges(since);
   // A token expires with its zone. Without one, only the generation shows a replaced zone.
-  if (since === null && (await adoptCurrentZone(context))) {
-    throw new CloudError('zoneMissing', 'The zone has a new zoneGenerationId.');
-  }
+  if (since === null) await verifyZoneGeneration(context);
   return page;
 }
 
 /** Stores `page` and, in the same write, the `changeToken` to continue from. */
 async function storePage(
-  { reminderAccess, logger }: SyncContext,
+  context: SyncContext,
   page: Pick<ChangePage, 'records' | 'purgedIds'>,
   changeToken: string | null,
 ) {
-  const localRecords = reminderAccess.getReminders();
+  const { reminderAccess, logger } = context;
   const cloudRecords = page.records.filter(isReminder);
   const invalidCount = page.records.length - cloudRecords.length;
   if (invalidCount > 0) logger.warn(`Skipped ${invalidCount} invalid cloud records.`);
 
   const isRemovable = (id: string) =>
-    localRecords.get(id)?.queueSequence === null &&
+    reminderAccess.getReminders().get(id)?.queueSequence === null &&
     !cloudRecords.some((record) => record.id === id);
   const syncState = reminderAccess.getSyncState();
   await reminderAccess.applyReminderChanges({
-    synced: mergeCloudRecords(cloudRecords, localRecords),
+    ...mergeCloudRecords(context, cloudRecords),
     purgedIds: page.purgedIds.filter(isRemovable),
     syncState: changeToken === syncState.changeToken ? undefined : { ...syncState, changeToken },
   });
@@ -56,7 +59,11 @@ async function refetchZone(context: SyncContext) {
   do {
     page = await fetchPage(context, page?.changeToken ?? null);
     await storePage(context, page, expiredToken);
-    for (const record of page.records.filter(isJsonObject)) absentIds.delete(String(record.id));
+    for (const record of page.records) {
+      if (isJsonObject(record) && typeof record.id === 'string') absentIds.delete(record.id);
+      // A record without a readable id could be any reminder, so none is known to be absent.
+      else absentIds.clear();
+    }
   } while (page.hasMore);
   await storePage(context, { records: [], purgedIds: [...absentIds] }, page.changeToken);
 }

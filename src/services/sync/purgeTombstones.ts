@@ -1,15 +1,13 @@
-import { DAY_MS, toTimestamp } from '../../domain/calendar';
-import type { StoredReminder } from '../../storage/storedReminder';
+import { isExpiredTombstone } from '../../domain/conflicts';
 import { splitIntoBatches } from '../../domain/splitIntoBatches';
+import type { StoredReminder } from '../../storage/storedReminder';
 import { SYNC_BATCH_SIZE } from './SyncContext';
 import type { SyncContext } from './SyncContext';
 
-const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
-
 function getExpiredRecords({ reminderAccess, timeProvider }: SyncContext): StoredReminder[] {
-  const cutoff = toTimestamp(timeProvider.getNowMs() - TOMBSTONE_LIFETIME_MS);
-  return Array.from(reminderAccess.getReminders().values()).filter(
-    ({ reminder }) => reminder.deleted && (reminder.deletedAt ?? reminder.updatedAt) < cutoff,
+  const nowMs = timeProvider.getNowMs();
+  return Array.from(reminderAccess.getReminders().values()).filter(({ reminder }) =>
+    isExpiredTombstone(reminder, nowMs),
   );
 }
 
