@@ -1,9 +1,32 @@
 import type { KeyValueStorage } from '../platform/KeyValueStorage';
+import { MAX_KEYS_PER_CALL, SYNC_STATE_KEY } from './storageFormat';
 
 /** The new value of each key; `null` removes the key. */
 export type StorageEntries = Map<string, string | null>;
 
 export type WriteResult = { isPersisted: true } | { isPersisted: false; error: unknown };
+
+/**
+ * Splits `entries` into storage calls. The sync state is in the last one, so after a kill between
+ * two calls sync repeats its work from the old change token.
+ */
+function splitIntoCalls(entries: StorageEntries) {
+  const removedKeys: string[] = [];
+  const valueBatches: Map<string, string>[] = [];
+  let batch = new Map<string, string>();
+  entries.forEach((value, key) => {
+    if (value === null) removedKeys.push(key);
+    else if (key !== SYNC_STATE_KEY) batch.set(key, value);
+    if (batch.size === MAX_KEYS_PER_CALL) {
+      valueBatches.push(batch);
+      batch = new Map();
+    }
+  });
+  const syncState = entries.get(SYNC_STATE_KEY);
+  if (typeof syncState === 'string') batch.set(SYNC_STATE_KEY, syncState);
+  if (batch.size > 0) valueBatches.push(batch);
+  return { removedKeys, valueBatches };
+}
 
 /**
  * Runs writes in order. The entries of a failed write stay pending and join the next write, so a
@@ -35,17 +58,10 @@ export class StorageWriter {
     if (entries.size === 0) return true;
     this.pendingEntries = new Map();
 
-    const removedKeys: string[] = [];
-    const values = new Map<string, string>();
-    entries.forEach((value, key) => {
-      if (value === null) removedKeys.push(key);
-      else values.set(key, value);
-    });
-
+    const { removedKeys, valueBatches } = splitIntoCalls(entries);
     try {
-      // Removals go first: after a kill between the two calls, the old token repeats them.
       if (removedKeys.length > 0) await this.storage.removeMany(removedKeys);
-      if (values.size > 0) await this.storage.setMany(values);
+      for (const values of valueBatches) await this.storage.setMany(values);
     } catch (error) {
       this.pendingEntries = new Map([...entries, ...this.pendingEntries]);
       this.onResult({ isPersisted: false, error });

@@ -1,9 +1,7 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { splitIntoBatches } from '../domain/splitIntoBatches';
 import type { KeyValueStorage } from '../platform/KeyValueStorage';
-
-/** Each key is one SQL variable, and SQLite on older Android allows 999 in a statement. */
-const MAX_KEYS_PER_CALL = 500;
+import { MAX_KEYS_PER_CALL } from './storageFormat';
 
 /** `asyncStorage` must come from `createAsyncStorage`: the default export's writes are not atomic. */
 export function adaptAsyncStorage(asyncStorage: AsyncStorage): KeyValueStorage {
