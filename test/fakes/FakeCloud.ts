@@ -2,7 +2,7 @@ import { compareVersions } from '../../src/domain/conflicts';
 import { parseJson } from '../../src/domain/parseJson';
 import type { Reminder } from '../../src/domain/reminder';
 import { isReminder } from '../../src/domain/reminderSchema';
-import type { ChangePage, PushResult } from '../../src/platform/CloudStore';
+import type { ChangePage, CloudFailure, PushResult } from '../../src/platform/CloudStore';
 import { HandlerList } from '../../src/services/HandlerList';
 import { CloudError } from '../../src/services/sync/CloudError';
 
@@ -26,6 +26,8 @@ export class FakeCloud {
   readonly changeHandlers = new HandlerList<[sender: unknown]>();
   state: FakeCloudState = { zone: null, isErased: false, epoch: 0 };
   pageSize = 200;
+  /** While set, each record that would change the cloud fails with it, as in a full iCloud. */
+  saveFailure: CloudFailure | null = null;
 
   constructor(readonly accountId = 'account-1') {}
 
@@ -47,6 +49,7 @@ export class FakeCloud {
     const cloudRecord = this.findRecord(id);
     const order = cloudRecord ? compareVersions(reminder, cloudRecord) : 1;
     if (cloudRecord && order < 0) return { status: 'superseded', id, cloudRecord };
+    if (order > 0 && this.saveFailure) return { status: 'failed', id, failure: this.saveFailure };
     if (order > 0) this.appendChange(id, JSON.stringify(reminder));
     return { status: 'saved', id };
   }

@@ -1,5 +1,6 @@
 import type { Reminder } from '../../src/domain/reminder';
 import type { ChangePage, CloudStore, PushResult } from '../../src/platform/CloudStore';
+import type { Unsubscribe } from '../../src/platform/Unsubscribe';
 import { HandlerList } from '../../src/services/HandlerList';
 import { CloudError } from '../../src/services/sync/CloudError';
 import { FakeCloud } from './FakeCloud';
@@ -7,6 +8,7 @@ import { FakeCloud } from './FakeCloud';
 /** One device's connection to a `FakeCloud`. */
 export class FakeCloudStore implements CloudStore {
   private readonly handlers = new HandlerList<[], Promise<void>>();
+  private unsubscribe: Unsubscribe | undefined;
   readonly onChange = this.handlers.add;
   isSignedOut = false;
   /** While set, each call that needs the network rejects with it. */
@@ -15,12 +17,8 @@ export class FakeCloudStore implements CloudStore {
   latencyMs = 0;
   receivesChangeEvents = true;
 
-  /** Assign another `cloud` to switch the account. */
   constructor(public cloud = new FakeCloud()) {
-    cloud.changeHandlers.add((sender) => {
-      if (this.receivesChangeEvents && this.cloud === cloud && sender !== this)
-        void this.emitChange();
-    });
+    this.subscribeTo(cloud);
   }
 
   isSignedIn(): Promise<boolean> {
@@ -32,25 +30,26 @@ export class FakeCloudStore implements CloudStore {
   }
 
   ensureZone(): Promise<string> {
-    return this.sendRequest(() => this.cloud.ensureZone());
+    return this.sendRequest((cloud) => cloud.ensureZone());
   }
 
   push(records: readonly Reminder[]): Promise<PushResult[]> {
-    return this.sendRequest(() => {
-      const results = records.map((record) => this.cloud.saveRecord(record));
-      this.cloud.changeHandlers.callAll(this);
+    return this.sendRequest((cloud) => {
+      const results = records.map((record) => cloud.saveRecord(record));
+      cloud.changeHandlers.callAll(this);
       return results;
     });
   }
 
   pullChanges(since: string | null): Promise<ChangePage> {
-    return this.sendRequest(() => this.cloud.getChanges(since));
+    return this.sendRequest((cloud) => cloud.getChanges(since));
   }
 
   purge(tombstones: readonly Reminder[]): Promise<void> {
-    return this.sendRequest(() =>
-      tombstones.forEach((tombstone) => this.cloud.purgeRecord(tombstone)),
-    );
+    return this.sendRequest((cloud) => {
+      tombstones.forEach((tombstone) => cloud.purgeRecord(tombstone));
+      cloud.changeHandlers.callAll(this);
+    });
   }
 
   /** Saves `records` as another device would. Resolves when this device has handled the event. */
@@ -75,10 +74,27 @@ export class FakeCloudStore implements CloudStore {
     this.receivesChangeEvents = true;
   }
 
-  private async sendRequest<Result>(request: () => Result): Promise<Result> {
+  /** Signs in to the account of `cloud`. Resolves when this device has handled the event. */
+  async switchAccount(cloud: FakeCloud) {
+    this.cloud = cloud;
+    this.subscribeTo(cloud);
+    await this.emitChange();
+  }
+
+  /** A request goes to the account that is signed in when it is sent. */
+  protected async sendRequest<Result>(request: (cloud: FakeCloud) => Result): Promise<Result> {
+    const { cloud } = this;
     if (this.latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, this.latencyMs));
     if (this.failure) throw this.failure;
     if (this.isSignedOut) throw new CloudError('signedOut', 'isSignedOut is set.');
-    return request();
+    return request(cloud);
+  }
+
+  private subscribeTo(cloud: FakeCloud) {
+    this.unsubscribe?.();
+    this.unsubscribe = cloud.changeHandlers.add((sender) => {
+      if (this.receivesChangeEvents && this.cloud === cloud && sender !== this)
+        void this.emitChange();
+    });
   }
 }
