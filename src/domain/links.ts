@@ -6,24 +6,59 @@ export interface TextSegment {
   url: string | null;
 }
 
-const CJK_LETTERS = '\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af';
-/**
- * Chinese, Japanese and Korean put no space around a link. Their punctuation always ends one, and
- * so do their letters, unless they start a path segment or a value (`/wiki/東京`).
- */
-const CJK_BOUNDARY_PATTERN = new RegExp(
-  `[\\u3000-\\u303f\\uff00-\\uffef]|(?<![/=#${CJK_LETTERS}])[${CJK_LETTERS}]+`,
-  'g',
-);
+const HIRAGANA = '\\u3040-\\u309f';
+const CJK_LETTERS = `${HIRAGANA}\\u30a0-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af\\uff00-\\uffef`;
+
+/** Text that can touch a link without being part of it. linkifyjs would include it. */
+const BOUNDARY_PATTERNS = [
+  // Non-ASCII punctuation, emoji and direction marks. Page titles contain the en dash.
+  /(?![\0-\x7f–])[\p{P}\p{S}\p{Cf}]|\ufe0f/gu,
+  // CJK letters, unless they start a path segment or a value (`/wiki/東京`).
+  new RegExp(`(?<![/=#${CJK_LETTERS}])[${CJK_LETTERS}]+`, 'g'),
+  // After the slash of a home page, or from a Japanese particle on, they continue the sentence.
+  new RegExp(`(?:(?<=\\.[a-z]+/)|(?<=/)(?=[${HIRAGANA}]))[${CJK_LETTERS}]+`, 'gi'),
+  // Arabic attaches its conjunctions and prepositions to the next word.
+  /[\u0621-\u064a](?=[a-z])/gi,
+  // The end of a word that a URL was pasted after.
+  /\p{L}(?=https?:\/\/)/gu,
+];
+
 const WEB_SCHEME_PATTERN = /^https?:\/\//i;
-/** These top-level domains are far more often file extensions. */
-const FILE_NAME_PATTERN = /^(?!www\.)[^/]+\.(?:cc|java|md|mm|mov|ps|py|rs|sh|so|tf|zip)$/i;
+const CERTAIN_DOMAIN_PATTERN = /^www\.|\.(?:com|net|org)$|\//i;
+/** Text that ends in a top-level domain by coincidence. */
+const FALSE_DOMAIN_PATTERNS = [
+  // A file name.
+  /\.(?:cc|java|map|md|mm|mobi|mov|ps|pub|py|rs|sh|tf|zip)$|^lib.+\.so$/i,
+  // A sentence that starts without a space after the period: by its capital or by its first word.
+  /\.[A-Z][a-z]+$/,
+  /\.(?:book|buy|call|how|meet|next|now|pay|read|today|you)$/i,
+  // A list number or an hour (`1.do`, `5.pm`).
+  /^\d\d?\.[^.]+$/,
+];
+const PATH_SEPARATOR_PATTERN = /[/\\]/;
+
+/** Replaces each boundary with as many spaces, so that indexes still apply to `text`. */
+function maskBoundaries(text: string): string {
+  return BOUNDARY_PATTERNS.reduce(
+    (maskedText, pattern) => maskedText.replace(pattern, (match) => ' '.repeat(match.length)),
+    text,
+  );
+}
+
+function isWebLink(linkText: string, precedingText: string): boolean {
+  if (WEB_SCHEME_PATTERN.test(linkText)) return true;
+  // Inside a file path or a URL of another scheme, a domain is not a link of its own.
+  if (PATH_SEPARATOR_PATTERN.test(precedingText.split(/\s/).at(-1) ?? '')) return false;
+  if (CERTAIN_DOMAIN_PATTERN.test(linkText)) return true;
+  return !FALSE_DOMAIN_PATTERNS.some((pattern) => pattern.test(linkText));
+}
 
 /** Splits `text` at its http(s) URLs and bare domains. The segments join back into `text`. */
 export function splitLinks(text: string): TextSegment[] {
-  const maskedText = text.replace(CJK_BOUNDARY_PATTERN, (match) => ' '.repeat(match.length));
+  const maskedText = maskBoundaries(text);
   const links = find(maskedText, 'url', { defaultProtocol: 'https' }).filter(
-    ({ href, value }) => WEB_SCHEME_PATTERN.test(href) && !FILE_NAME_PATTERN.test(value),
+    ({ href, value, start }) =>
+      WEB_SCHEME_PATTERN.test(href) && isWebLink(value, maskedText.slice(0, start)),
   );
 
   const segments: TextSegment[] = [];
