@@ -1,10 +1,13 @@
 import type { Reminder } from './reminder';
 
 const NON_ASCII_PATTERN = /[^\0-\x7f]/;
-/** Latin, Greek and Cyrillic accents and Arabic vowel marks. Kana voicing marks are not accents. */
-const ACCENT_PATTERN = /[\u0300-\u036f]|[\u064b-\u065f]|\u0640|\u0670/g;
-/** Letters that Unicode does not decompose, and the apostrophes that keyboards substitute. */
+/**
+ * Latin, Greek and Cyrillic accents and Arabic vowel marks. Kana voicing marks and the marks of
+ * Ukrainian й and ї are not accents: they make other letters.
+ */
+const ACCENT_PATTERN = /[\u0300-\u036f\u064b-\u065f\u0670\u0640](?<![иИ]\u0306|[іІ]\u0308)/g;
 const FOLDED_CHARACTERS: Record<string, string> = {
+  // Letters that Unicode does not decompose.
   ı: 'i',
   ß: 'ss',
   ς: 'σ',
@@ -13,10 +16,21 @@ const FOLDED_CHARACTERS: Record<string, string> = {
   ø: 'o',
   ł: 'l',
   đ: 'd',
+  // Arabic final letters that are written with or without their dots, and Arabic-Indic digits.
+  ة: 'ه',
+  ى: 'ي',
+  ...Object.fromEntries(Array.from('٠١٢٣٤٥٦٧٨٩', (digit, value) => [digit, String(value)])),
+  // The apostrophes and quotation marks that keyboards substitute.
+  '‘': "'",
   '’': "'",
   ʼ: "'",
+  '“': '"',
+  '”': '"',
+  '„': '"',
 };
 const FOLDED_CHARACTER_PATTERN = new RegExp(`[${Object.keys(FOLDED_CHARACTERS).join('')}]`, 'g');
+const HIRAGANA_PATTERN = /[ぁ-ゖ]/g;
+const KATAKANA_OFFSET = 0x60;
 
 /** Removes the differences of case, accent and character width from `text`. */
 export function normalizeText(text: string): string {
@@ -41,8 +55,21 @@ export function getNormalizedText(reminder: Reminder): string {
   return normalizedText;
 }
 
+function convertToKatakana(text: string): string {
+  return text.replace(HIRAGANA_PATTERN, (hiragana) =>
+    String.fromCharCode(hiragana.charCodeAt(0) + KATAKANA_OFFSET),
+  );
+}
+
 /** Returns the predicate for `filterText`, or `null` when a blank filter keeps everything. */
 export function createFilter(filterText: string): ((reminder: Reminder) => boolean) | null {
   const query = normalizeText(filterText).trim();
-  return query === '' ? null : (reminder) => getNormalizedText(reminder).includes(query);
+  if (query === '') return null;
+  // A Japanese keyboard types a katakana word in hiragana until the user converts it.
+  const katakanaQuery = convertToKatakana(query);
+  if (katakanaQuery === query) return (reminder) => getNormalizedText(reminder).includes(query);
+  return (reminder) => {
+    const text = getNormalizedText(reminder);
+    return text.includes(query) || text.includes(katakanaQuery);
+  };
 }
