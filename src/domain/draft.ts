@@ -17,15 +17,16 @@ export const EMPTY_DRAFT: Draft = {
   frequency: null,
 };
 
-export function toDraft({ text, dueDate, dueTime, leadMinutes, recurrenceRule }: Reminder): Draft {
-  return { text, dueDate, dueTime, leadMinutes, frequency: recurrenceRule?.frequency ?? null };
-}
-
 /** Applies `patch`. A time and a frequency need a date, and a lead needs a time. */
 export function patchDraft(draft: Draft, patch: Partial<Draft>): Draft {
   const next = { ...draft, ...patch };
-  if (patch.dueDate === null) return { ...EMPTY_DRAFT, text: next.text };
-  return patch.dueTime === null ? { ...next, leadMinutes: 0 } : next;
+  if (next.dueDate === null) return { ...EMPTY_DRAFT, text: next.text };
+  return next.dueTime === null ? { ...next, leadMinutes: 0 } : next;
+}
+
+export function toDraft({ text, dueDate, dueTime, leadMinutes, recurrenceRule }: Reminder): Draft {
+  const frequency = recurrenceRule?.frequency ?? null;
+  return patchDraft(EMPTY_DRAFT, { text, dueDate, dueTime, leadMinutes, frequency });
 }
 
 /** The time that the Time switch starts from: the next full hour today, or else the morning. */
@@ -63,17 +64,14 @@ function createRule({
   return { frequency, startDate: dueDate, dueTime, leadMinutes };
 }
 
-/** Only the values that the user changed reach `rule`: the occurrence may have been postponed. */
-function updateRule(
-  rule: RecurrenceRule | undefined,
-  initialDraft: Draft,
-  draft: Draft,
-): RecurrenceRule | undefined {
+/** Only the values that differ from `reminder` reach its rule: it may have been postponed. */
+function updateRule(reminder: Reminder, draft: Draft): RecurrenceRule | undefined {
+  const rule = reminder.recurrenceRule;
   const draftRule = createRule(draft);
   if (!draftRule || draftRule.frequency !== rule?.frequency) return draftRule;
-  const isDateChanged = draft.dueDate !== initialDraft.dueDate;
+  const isDateChanged = draft.dueDate !== reminder.dueDate;
   const isTimeChanged =
-    draft.dueTime !== initialDraft.dueTime || draft.leadMinutes !== initialDraft.leadMinutes;
+    draft.dueTime !== reminder.dueTime || draft.leadMinutes !== reminder.leadMinutes;
   const { startDate } = isDateChanged ? draftRule : rule;
   const { dueTime, leadMinutes } = isTimeChanged ? draftRule : rule;
   return { ...rule, startDate, dueTime, leadMinutes };
@@ -99,7 +97,7 @@ export function applyDraft(
   draft: Draft,
   nowMs: number,
 ): Reminder {
-  const recurrenceRule = updateRule(reminder.recurrenceRule, initialDraft, draft);
+  const recurrenceRule = updateRule(reminder, draft);
   const patch = {
     deleted: false,
     deletedAt: null,

@@ -21,10 +21,13 @@ export function createReminder(id: string, content: ReminderContent, createdMs: 
   };
 }
 
-/** Returns the next version of `reminder`. A new date or time clears a snooze that `patch` omits. */
+/** Returns the next version of `reminder`. A new schedule clears a snooze that `patch` omits. */
 export function updateReminder(reminder: Reminder, patch: ReminderPatch, nowMs: number): Reminder {
   const next = { ...reminder, ...patch, updatedAt: getNextUpdatedAt(reminder, nowMs) };
-  const isRescheduled = next.dueDate !== reminder.dueDate || next.dueTime !== reminder.dueTime;
+  const isRescheduled =
+    next.dueDate !== reminder.dueDate ||
+    next.dueTime !== reminder.dueTime ||
+    next.leadMinutes !== reminder.leadMinutes;
   return isRescheduled ? { ...next, snoozedUntil: patch.snoozedUntil } : next;
 }
 

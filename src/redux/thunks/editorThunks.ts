@@ -1,10 +1,10 @@
-import { EMPTY_DRAFT, applyDraft, hasDraftChanged, toDraft } from '../../domain/draft';
+import { EMPTY_DRAFT, applyDraft, hasDraftChanged, patchDraft, toDraft } from '../../domain/draft';
 import type { Draft } from '../../domain/draft';
 import { isValidText } from '../../domain/reminder';
 import { editorClosed, editorOpenRequested } from '../slices/editorSlice';
 import type { AppThunk } from '../storeTypes';
 import { refreshClock } from './clockThunks';
-import { addReminder, saveReminder } from './reminderThunks';
+import { addReminder, revealReminder, saveReminder } from './reminderThunks';
 
 /** Opens the Editor for a new reminder. The values in `prefill` count as unsaved changes. */
 export function openNewReminder(
@@ -12,7 +12,7 @@ export function openNewReminder(
   { isFromQuickAdd = false } = {},
 ): AppThunk {
   return (dispatch) => {
-    const draft = { ...EMPTY_DRAFT, ...prefill };
+    const draft = patchDraft(EMPTY_DRAFT, prefill);
     dispatch(
       editorOpenRequested({ reminderId: null, initialDraft: EMPTY_DRAFT, draft, isFromQuickAdd }),
     );
@@ -43,6 +43,8 @@ export function saveDraft(): AppThunk<Promise<void>> {
     } else if (reminder.deleted || hasDraftChanged(initialDraft, draft)) {
       const { nowMs } = dispatch(refreshClock());
       await dispatch(saveReminder(applyDraft(reminder, initialDraft, draft, nowMs)));
+    } else {
+      dispatch(revealReminder(reminder));
     }
   };
 }

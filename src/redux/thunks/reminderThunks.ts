@@ -19,13 +19,19 @@ import type { UndoKind } from '../slices/undoSlice';
 import type { AppThunk } from '../storeTypes';
 import { refreshClock } from './clockThunks';
 
-/** Stores `reminder` and brings its row into view, clearing a filter that would hide it. */
-export function saveReminder(reminder: Reminder): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { reminderAccess }) => {
-    const write = reminderAccess.applyReminderChanges({ queued: [reminder] });
+/** Brings the row of `reminder` into view, clearing a filter that would hide it. */
+export function revealReminder(reminder: Reminder): AppThunk {
+  return (dispatch, getState) => {
     const matchesFilter = createFilter(getState().list.filterText);
     if (matchesFilter && !matchesFilter(reminder)) dispatch(filterTextChanged(''));
     dispatch(scrollTargetChanged(reminder.id));
+  };
+}
+
+export function saveReminder(reminder: Reminder): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { reminderAccess }) => {
+    const write = reminderAccess.applyReminderChanges({ queued: [reminder] });
+    dispatch(revealReminder(reminder));
     await write;
   };
 }
