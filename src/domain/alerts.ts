@@ -60,13 +60,15 @@ export function getUpcomingAlerts(
 
 /** Returns a date after which no occurrence has one of the earliest `alertCount` alerts. */
 function getLastRelevantDate(open: readonly Reminder[], clock: Clock, alertCount: number): IsoDate {
-  // Each of these has an alert in the future.
-  const laterReminders = open
-    .slice(countDueBy(open, clock.tomorrow))
-    .filter(({ snoozedUntil }) => snoozedUntil === undefined);
-  const dueDate = laterReminders[alertCount - 1]?.dueDate;
-  // A lead time can move an alert of the next day to before midnight.
-  return dueDate ? addDays(dueDate, 1) : LAST_DATE;
+  let futureAlertCount = 0;
+  // A reminder due after tomorrow has an alert in the future, unless a snooze replaces it.
+  for (const { dueDate, snoozedUntil } of open.slice(countDueBy(open, clock.tomorrow))) {
+    if (dueDate === null) break;
+    if (snoozedUntil === undefined) futureAlertCount += 1;
+    // A lead time can move an alert of the next day to before midnight.
+    if (futureAlertCount === alertCount) return addDays(dueDate, 1);
+  }
+  return LAST_DATE;
 }
 
 /** Returns the earliest `alertCount` alerts of `open`, which is in `compareBySchedule` order. */
@@ -80,7 +82,8 @@ export function getEarliestAlerts(
   const isCandidate = ({ dueDate, snoozedUntil, recurrenceRule }: Reminder) => {
     if (snoozedUntil !== undefined) return true;
     if (dueDate === null || dueDate > lastDate) return false;
-    return dueDate >= clock.date || recurrenceRule !== undefined;
+    // Daylight saving can move yesterday's alert past midnight: Nuuk skips 23:00 to 23:59.
+    return dueDate >= clock.yesterday || recurrenceRule !== undefined;
   };
   return open
     .filter(isCandidate)

@@ -15,6 +15,10 @@ function hasTimeOrFormatChanged(state: RootState, previousState: RootState): boo
   );
 }
 
+function isImporting({ transfer }: RootState): boolean {
+  return transfer?.status === 'importing';
+}
+
 /** Handles notification actions, and reconciles after everything that affects an alert. */
 export function startNotificationListeners({
   startListening,
@@ -28,6 +32,8 @@ export function startNotificationListeners({
   });
   startListening({
     predicate: (action, state, previousState) => {
+      // Each batch of an import could replace the whole window, so one run follows the last.
+      if (isImporting(previousState)) return !isImporting(state);
       if (reminderChangesApplied.match(action)) return action.payload.hasChangedContent;
       if (storageLoaded.match(action)) return true;
       return selectIsLoaded(state) && hasTimeOrFormatChanged(state, previousState);

@@ -12,15 +12,12 @@ const SYNC_AFTER_ACTION_TIMEOUT_MS = 8000;
 
 /** Shows the system's prompt, or its settings once the prompt has been answered. */
 export function enableNotifications(): AppThunk<Promise<void>> {
-  return async (
-    dispatch,
-    getState,
-    { platform: { scheduler, logger }, notificationReconciler },
-  ) => {
+  return async (dispatch, getState, { platform, notificationReconciler }) => {
+    const { scheduler, logger } = platform;
+    const canPrompt = getState().notifications.permission === 'undetermined';
     dispatch(updateSettings({ hasSeenPermissionExplanation: true }));
     try {
-      if (getState().notifications.permission === 'undetermined')
-        await scheduler.requestPermission();
+      if (canPrompt) await scheduler.requestPermission();
       else await scheduler.openSystemSettings();
     } catch (error) {
       logger.warn('Enabling notifications failed.', error);
@@ -32,8 +29,8 @@ export function enableNotifications(): AppThunk<Promise<void>> {
 /** For background launches, which last until this resolves. */
 export function reconcileNotifications(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { notificationReconciler }) => {
-    if (await dispatch(ensureStorageLoaded()))
-      await notificationReconciler.reconcileWithPermission();
+    if (!(await dispatch(ensureStorageLoaded()))) return;
+    await notificationReconciler.reconcileWithPermission();
   };
 }
 
@@ -46,16 +43,19 @@ export function handleNotificationAction(action: NotificationAction): AppThunk<P
       return;
     }
 
+    // Read before the sync, during which midnight can pass.
+    const { now, nowMs } = dispatch(refreshClock());
     // Acting on a stale copy would revert an edit made on another device.
     await syncEngine.syncWithin(SYNC_BEFORE_ACTION_TIMEOUT_MS);
     const queued = getActionChanges(action, {
-      ...dispatch(refreshClock()),
+      now,
+      nowMs,
       snoozeMinutes: getState().settings.snoozeMinutes,
       findReminder: reminderAccess.findReminder,
     });
-    if (queued.length === 0) return;
     await reminderAccess.applyReminderChanges({ queued });
+    // Also without a change: the sync may have pulled reminders that need their alerts.
     await notificationReconciler.reconcile();
-    await syncEngine.syncWithin(SYNC_AFTER_ACTION_TIMEOUT_MS);
+    if (queued.length > 0) await syncEngine.syncWithin(SYNC_AFTER_ACTION_TIMEOUT_MS);
   };
 }

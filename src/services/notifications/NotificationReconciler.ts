@@ -10,8 +10,10 @@ import type {
 import type { PlatformServices } from '../../platform/PlatformServices';
 import { createSerialRunner } from '../createSerialRunner';
 import type { ReminderAccess } from '../ReminderAccess';
-import { createNotification } from './createNotification';
 import { diffNotifications } from './diffNotifications';
+import { NotificationFactory } from './NotificationFactory';
+import { NotificationRegistry } from './NotificationRegistry';
+import type { NotificationReference } from './NotificationRegistry';
 
 /** iOS keeps 64 pending notifications, and Notifee documents 50 for Android. */
 const MAX_SCHEDULED_COUNT = 50;
@@ -23,17 +25,19 @@ interface Dependencies extends Pick<PlatformServices, 'scheduler' | 'timeProvide
   onPermissionChange: (permission: NotificationPermission) => void;
 }
 
-/** Compares the notifications that the reminders call for with the system's, and applies the difference. */
+/** Applies the difference between the notifications that the reminders call for and the system's. */
 export class NotificationReconciler {
   private permission: NotificationPermission | null = null;
   private isPermissionStale = true;
   private labelLanguage: Language | null = null;
   private mustRescheduleAll: boolean;
+  private registry: NotificationRegistry | undefined;
+  private factory: NotificationFactory | undefined;
 
-  /** Never rejects. Resolves after a run that started after the call. */
-  readonly reconcile = createSerialRunner(() =>
-    this.runLogged('Reconciling notifications', () => this.applyDifference()),
-  );
+  /** Storage must be loaded. Never rejects. Resolves after a run that started after the call. */
+  readonly reconcile = createSerialRunner(async () => {
+    await this.runLogged('Reconciling notifications', () => this.applyDifference());
+  });
 
   constructor(private readonly dependencies: Dependencies) {
     this.mustRescheduleAll = dependencies.scheduler.requiresRescheduleOnLaunch;
@@ -47,74 +51,108 @@ export class NotificationReconciler {
 
   private async applyDifference() {
     const { scheduler, timeProvider, reminderAccess } = this.dependencies;
-    await this.refreshPermission();
+    this.registry ??= new NotificationRegistry(reminderAccess);
+    if (this.isPermissionStale) await this.refreshPermission();
+    // An unknown permission is not a denial, so it cancels nothing.
+    if (this.permission === null) return;
     await this.refreshLabels();
     const pending = await scheduler.getPending();
 
+    // Read after `pending`, so that a notification delivered in between is not scheduled again.
     const nowMs = timeProvider.getNowMs();
     const expected = this.getExpectedNotifications(nowMs);
-    const records = reminderAccess.getReminders();
-    const { staleIds, missing, notificationIds } = diffNotifications({
+    const { stale, missing } = diffNotifications({
       expected,
       pending,
-      records,
+      registeredIds: this.registry.getIds(),
+      findReminder: reminderAccess.findReminder,
       nowMs,
     });
 
-    if (staleIds.length > 0) await scheduler.cancel(staleIds);
+    const cancelled = await this.cancelNotifications(stale);
     // Stored before scheduling, so that a kill leaves no delivered notification unrecorded.
-    if (notificationIds.size > 0) await reminderAccess.applyReminderChanges({ notificationIds });
-    for (const notification of this.mustRescheduleAll ? expected : missing) {
-      await this.runLogged(`Scheduling ${notification.id}`, () => scheduler.schedule(notification));
-    }
-    this.mustRescheduleAll = false;
+    await this.registry.updateIds(cancelled, expected);
+    const isComplete = await this.scheduleEach(this.mustRescheduleAll ? expected : missing);
+    if (isComplete) this.mustRescheduleAll = false;
   }
 
   private getExpectedNotifications(nowMs: number): ReminderNotification[] {
     if (this.permission !== 'granted' && this.permission !== 'inexact') return [];
-    const { timeProvider, reminderAccess, getLanguage, getDateFormatter } = this.dependencies;
+    const { timeProvider, reminderAccess } = this.dependencies;
     const clock = createClock(nowMs, timeProvider.getTimeZone());
-    const alerts = getEarliestAlerts(
-      reminderAccess.getOpenReminders(),
-      clock,
-      nowMs,
-      MAX_SCHEDULED_COUNT,
+    const open = reminderAccess.getOpenReminders();
+    const alerts = getEarliestAlerts(open, clock, nowMs, MAX_SCHEDULED_COUNT);
+    const factory = this.getFactory();
+    return alerts.map((alert) => factory.createNotification(alert));
+  }
+
+  private getFactory(): NotificationFactory {
+    // A change of language or clock format gives a new formatter.
+    const formatter = this.dependencies.getDateFormatter();
+    if (this.factory?.formatter !== formatter) {
+      this.factory = new NotificationFactory(getI18n(this.dependencies.getLanguage()).t, formatter);
+    }
+    return this.factory;
+  }
+
+  /** Resolves to the cancelled notifications: all of `stale`, or none after a failure. */
+  private async cancelNotifications(stale: NotificationReference[]) {
+    if (stale.length === 0) return [];
+    const isCancelled = await this.runLogged('Cancelling notifications', () =>
+      this.dependencies.scheduler.cancel(stale.map(({ id }) => id)),
     );
-    const { t } = getI18n(getLanguage());
-    const formatter = getDateFormatter();
-    return alerts.map((alert) => createNotification(alert, t, formatter));
+    return isCancelled ? stale : [];
+  }
+
+  /** Continues after a failure. Resolves to true when there was none. */
+  private async scheduleEach(notifications: readonly ReminderNotification[]): Promise<boolean> {
+    let isComplete = true;
+    for (const notification of notifications) {
+      const isScheduled = await this.runLogged(`Scheduling ${notification.id}`, () =>
+        this.dependencies.scheduler.schedule(notification),
+      );
+      if (!isScheduled) isComplete = false;
+    }
+    return isComplete;
   }
 
   private async refreshPermission() {
-    if (!this.isPermissionStale && this.permission !== null) return;
+    const { scheduler, onPermissionChange } = this.dependencies;
     this.isPermissionStale = false;
-    const permission = await this.dependencies.scheduler.getPermission();
-    if (permission === this.permission) return;
-    // An alarm is exact or inexact from the moment it is set.
-    if (this.permission !== null) this.mustRescheduleAll = true;
-    this.permission = permission;
-    this.dependencies.onPermissionChange(permission);
+    const isRead = await this.runLogged('Reading the notification permission', async () => {
+      const permission = await scheduler.getPermission();
+      if (permission === this.permission) return;
+      // An alarm is exact or inexact from the moment it is set.
+      if (this.permission !== null) this.mustRescheduleAll = true;
+      this.permission = permission;
+      onPermissionChange(permission);
+    });
+    if (!isRead) this.isPermissionStale = true;
   }
 
   private async refreshLabels() {
     const language = this.dependencies.getLanguage();
     if (language === this.labelLanguage) return;
     const { t } = getI18n(language);
-    await this.dependencies.scheduler.setLabels({
-      channelName: t('notification.channelName'),
-      done: t('notification.done'),
-      snooze: t('notification.snooze'),
-      tomorrow: t('notification.tomorrow'),
-    });
-    this.labelLanguage = language;
+    const isSet = await this.runLogged('Setting the notification labels', () =>
+      this.dependencies.scheduler.setLabels({
+        channelName: t('notification.channelName'),
+        done: t('notification.done'),
+        snooze: t('notification.snooze'),
+        tomorrow: t('notification.tomorrow'),
+      }),
+    );
+    if (isSet) this.labelLanguage = language;
   }
 
-  /** A failure is only logged: the next reconciliation repeats the work. */
-  private async runLogged(description: string, task: () => Promise<void>) {
+  /** Resolves to false after a failure, which is only logged: the next run repeats the work. */
+  private async runLogged(description: string, task: () => Promise<void>): Promise<boolean> {
     try {
       await task();
+      return true;
     } catch (error) {
       this.dependencies.logger.warn(`${description} failed.`, error);
+      return false;
     }
   }
 }

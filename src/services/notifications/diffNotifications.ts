@@ -1,21 +1,24 @@
 import type { ReminderNotification } from '../../platform/NotificationScheduler';
-import type { StoredReminder } from '../../storage/storedReminder';
+import type { ReminderAccess } from '../ReminderAccess';
 import { isNotificationCurrent } from './notificationId';
+import type { NotificationReference } from './NotificationRegistry';
 
-interface NotificationState {
+/** A series that is never completed alerts without end, so its oldest notifications are removed. */
+const MAX_IDS_PER_REMINDER = 16;
+
+interface NotificationState extends Pick<ReminderAccess, 'findReminder'> {
   expected: readonly ReminderNotification[];
   pending: readonly ReminderNotification[];
-  records: ReadonlyMap<string, StoredReminder>;
+  /** The ids of the pending and delivered notifications, oldest first, by reminder id. */
+  registeredIds: ReadonlyMap<string, readonly string[]>;
   nowMs: number;
 }
 
 interface NotificationDiff {
   /** Pending or delivered notifications to remove. */
-  staleIds: string[];
+  stale: NotificationReference[];
   /** Expected notifications that are absent or out of date. */
   missing: ReminderNotification[];
-  /** The new `notificationIds` of each reminder whose list changes. */
-  notificationIds: Map<string, readonly string[]>;
 }
 
 function isSameNotification(first: ReminderNotification, second?: ReminderNotification): boolean {
@@ -28,7 +31,7 @@ function isSameNotification(first: ReminderNotification, second?: ReminderNotifi
 
 /** Android can deliver a notification after its time, so it stays while its reminder is unchanged. */
 function isAwaitingDelivery(notification: ReminderNotification, state: NotificationState): boolean {
-  const reminder = state.records.get(notification.reminderId)?.reminder;
+  const reminder = state.findReminder(notification.reminderId);
   return (
     notification.alertTimeMs <= state.nowMs &&
     reminder?.text === notification.title &&
@@ -36,36 +39,29 @@ function isAwaitingDelivery(notification: ReminderNotification, state: Notificat
   );
 }
 
-export function diffNotifications(state: NotificationState): NotificationDiff {
-  const { expected, pending, records } = state;
-  const expectedIds = new Set(expected.map(({ id }) => id));
-  const pendingById = new Map(pending.map((notification) => [notification.id, notification]));
-  const staleIds = new Set(
-    pending
-      .filter((notification) => !expectedIds.has(notification.id))
-      .filter((notification) => !isAwaitingDelivery(notification, state))
-      .map(({ id }) => id),
-  );
-
-  const notificationIds = new Map<string, readonly string[]>();
-  records.forEach(({ reminder, notificationIds: storedIds }) => {
-    if (storedIds.length === 0) return;
-    for (const id of storedIds) {
-      if (!isNotificationCurrent(id, reminder)) staleIds.add(id);
-    }
-    const keptIds = storedIds.filter((id) => !staleIds.has(id));
-    if (keptIds.length < storedIds.length) notificationIds.set(reminder.id, keptIds);
-  });
-  for (const { id, reminderId } of expected) {
-    const ids = notificationIds.get(reminderId) ?? records.get(reminderId)?.notificationIds ?? [];
-    if (!ids.includes(id)) notificationIds.set(reminderId, [...ids, id]);
+function findStaleNotifications(state: NotificationState): NotificationReference[] {
+  const staleById = new Map<string, NotificationReference>();
+  for (const notification of state.pending) {
+    if (!isAwaitingDelivery(notification, state)) staleById.set(notification.id, notification);
   }
+  state.registeredIds.forEach((ids, reminderId) => {
+    const reminder = state.findReminder(reminderId);
+    ids.forEach((id, index) => {
+      const isRecent = index >= ids.length - MAX_IDS_PER_REMINDER;
+      const isKept = isRecent && reminder !== undefined && isNotificationCurrent(id, reminder);
+      if (!isKept) staleById.set(id, { id, reminderId });
+    });
+  });
+  for (const { id } of state.expected) staleById.delete(id);
+  return Array.from(staleById.values());
+}
 
+export function diffNotifications(state: NotificationState): NotificationDiff {
+  const pendingById = new Map(state.pending.map((notification) => [notification.id, notification]));
   return {
-    staleIds: [...staleIds],
-    missing: expected.filter(
+    stale: findStaleNotifications(state),
+    missing: state.expected.filter(
       (notification) => !isSameNotification(notification, pendingById.get(notification.id)),
     ),
-    notificationIds,
   };
 }
