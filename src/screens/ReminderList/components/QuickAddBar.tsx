@@ -4,40 +4,45 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { TextField } from '../../../components/TextField';
 import { Touchable } from '../../../components/Touchable';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
-import { quickAddTextChanged } from '../../../redux/slices/editorSlice';
+import { useAppDispatch } from '../../../hooks/useAppStore';
 import { rowSelected } from '../../../redux/slices/listSlice';
-import { openNewReminder } from '../../../redux/thunks/editorThunks';
+import { useQuickAdd } from '../useQuickAdd';
 import { useQuickAddFocus } from '../useQuickAddFocus';
+import { DateChip } from './DateChip';
 import { useStyles } from './QuickAddBar.styles';
 
 export function QuickAddBar() {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const text = useAppSelector((state) => state.editor.quickAddText);
+  const { text, typedDate, setText, dismissDate, openEditor } = useQuickAdd();
   const inputRef = useQuickAddFocus();
 
-  const openEditor = () =>
-    dispatch(openNewReminder({ text: text.trim() }, { isFromQuickAdd: true }));
-
   return (
-    <View style={styles.bar}>
-      <TextField
-        ref={inputRef}
-        variant="field"
-        label={t('quickAdd.label')}
-        placeholder={t('quickAdd.placeholder')}
-        value={text}
-        onChangeText={(newText) => dispatch(quickAddTextChanged(newText))}
-        onFocus={() => dispatch(rowSelected(null))}
-        onSubmitEditing={openEditor}
-        enterKeyHint="next"
-        style={styles.input}
-      />
-      <Touchable role="button" label={t('quickAdd.add')} onPress={openEditor} style={styles.button}>
-        <Icon icon={Plus} color="onFill" size="iconLarge" weight="bold" />
-      </Touchable>
-    </View>
+    <>
+      {typedDate && <DateChip typedDate={typedDate} onDismiss={dismissDate} />}
+      <View style={styles.bar}>
+        <TextField
+          ref={inputRef}
+          variant="field"
+          label={t('quickAdd.label')}
+          placeholder={t('quickAdd.placeholder')}
+          value={text}
+          onChangeText={setText}
+          onFocus={() => dispatch(rowSelected(null))}
+          onSubmitEditing={openEditor}
+          enterKeyHint="next"
+          style={styles.input}
+        />
+        <Touchable
+          role="button"
+          label={t('quickAdd.add')}
+          onPress={openEditor}
+          style={styles.button}
+        >
+          <Icon icon={Plus} color="onFill" size="iconLarge" weight="bold" />
+        </Touchable>
+      </View>
+    </>
   );
 }
