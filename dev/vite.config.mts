@@ -1,3 +1,6 @@
 import { createViteConfig } from '../desktop/web/createViteConfig.mts';
 
-export default createViteConfig(import.meta.dirname);
+export default {
+  ...createViteConfig(import.meta.dirname),
+  build: { outDir: '../build/preview', emptyOutDir: true },
+};

@@ -1,8 +1,9 @@
+import dayjs from 'dayjs';
 import { DayPicker } from 'react-day-picker';
 import type { DayPickerLocale } from 'react-day-picker';
 import { ar, de, enGB, es, fr, it, ja, ko, ptBR, tr, uk, zhCN } from 'react-day-picker/locale';
 import 'react-day-picker/style.css';
-import { ISO_DATE_FORMAT, toTimestamp } from '../../src/domain/calendar';
+import { ISO_DATE_FORMAT } from '../../src/domain/calendar';
 import type { Language } from '../../src/domain/language';
 import { useAppSelector } from '../../src/hooks/useAppStore';
 import type { DateTimePickerProps } from '../../src/platform/DateTimePicker';
@@ -25,7 +26,6 @@ const LOCALES: Record<Language, DayPickerLocale> = {
   ko,
 };
 
-/** Works in UTC, where a `Date` maps to one wall-clock date in every time zone. */
 export function Calendar({ value, onChange }: Pick<DateTimePickerProps, 'value' | 'onChange'>) {
   const { direction } = useTheme();
   const language = useAppSelector(selectLanguage);
@@ -34,13 +34,12 @@ export function Calendar({ value, onChange }: Pick<DateTimePickerProps, 'value' 
     <DayPicker
       mode="single"
       required
-      timeZone="UTC"
       locale={LOCALES[language]}
       dir={direction}
-      today={new Date(today)}
-      selected={new Date(value)}
-      defaultMonth={new Date(value)}
-      onSelect={(date) => onChange(toTimestamp(date.getTime()).slice(0, ISO_DATE_FORMAT.length))}
+      today={dayjs(today).toDate()}
+      selected={dayjs(value).toDate()}
+      defaultMonth={dayjs(value).toDate()}
+      onSelect={(date) => onChange(dayjs(date).format(ISO_DATE_FORMAT))}
     />
   );
 }

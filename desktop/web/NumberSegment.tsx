@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
+import type { SyntheticEvent } from 'react';
 import { Icon } from '../../src/components/Icon';
 
 const KEY_DIRECTIONS: Record<string, 1 | -1> = { ArrowUp: 1, ArrowDown: -1 };
@@ -29,11 +30,14 @@ export function NumberSegment({ label, value, min, max, step, onChange }: Number
     setTypedDigits(null);
     onChange(min + ((steppedValue - min + valueCount) % valueCount));
   };
-  const handleTyping = (text: string) => {
-    const digits = text.replace(/\D/g, '').slice(-2);
-    if (Number(digits) > max) return;
+  // As in a system time field, digits replace the value wherever the caret is.
+  const handleTyping = ({ nativeEvent }: SyntheticEvent) => {
+    const newDigits = nativeEvent instanceof InputEvent ? (nativeEvent.data ?? '') : '';
+    if (!/^\d+$/.test(newDigits)) return;
+    const continuedDigits = typedDigits?.length === 1 ? typedDigits + newDigits : newDigits;
+    const digits = Number(continuedDigits) <= max ? continuedDigits : newDigits.slice(-1);
     setTypedDigits(digits);
-    if (digits !== '' && Number(digits) >= min) onChange(Number(digits));
+    if (Number(digits) >= min) onChange(Number(digits));
   };
   // The keyboard and screen readers step the field itself, so the buttons are for the pointer.
   const renderStepButton = (direction: 1 | -1) => (
@@ -55,7 +59,7 @@ export function NumberSegment({ label, value, min, max, step, onChange }: Number
         value={typedDigits ?? padToTwoDigits(value)}
         onFocus={(event) => event.target.select()}
         onBlur={() => setTypedDigits(null)}
-        onChange={(event) => handleTyping(event.target.value)}
+        onChange={handleTyping}
         onKeyDown={(event) => {
           const direction = KEY_DIRECTIONS[event.key];
           if (!direction) return;

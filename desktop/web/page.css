@@ -56,3 +56,9 @@ textarea {
     background-image: linear-gradient(rgb(128 128 128 / 9%), rgb(128 128 128 / 9%));
   }
 }
+
+/* A covered screen keeps its layout: with `display: none`, its list would lose the scroll position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

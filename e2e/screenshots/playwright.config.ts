@@ -1,0 +1,4 @@
+import { defineConfig } from '@playwright/test';
+import { previewConfig } from '../previewConfig';
+
+export default defineConfig({ ...previewConfig, outputDir: '../../build/screenshot-results' });
