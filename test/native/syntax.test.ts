@@ -4,6 +4,7 @@ import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 import type { SgNode } from '@ast-grep/napi';
 import { findFiles, readText } from './projectFiles';
 
+// The Kotlin grammar rejects the valid `a.call().property = value`. Assign the result to a `val`.
 registerDynamicLanguage({ kotlin, swift });
 
 /** The parser recovers from an error with an `ERROR` node, or by inserting an empty token. */
