@@ -25,7 +25,7 @@ export const ar: Translation<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> 
     today: 'اليوم',
     tomorrow: 'غدًا',
     minutes: '{{minutes}} د',
-    minutesBefore: 'قبل الموعد بـ {{minutes}} دقيقة',
+    minutesBefore: 'قبل {{minutes}} دقيقة',
   },
   launch: {
     readFailedTitle: 'تعذّر فتح تذكيراتك',

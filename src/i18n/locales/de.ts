@@ -23,8 +23,8 @@ export const de: Translation<'one' | 'other'> = {
     yesterday: 'Gestern',
     today: 'Heute',
     tomorrow: 'Morgen',
-    minutes: '{{minutes}} Min.',
-    minutesBefore: '{{minutes}} Min. vorher',
+    minutes: '{{minutes}} min',
+    minutesBefore: '{{minutes}} min vorher',
   },
   launch: {
     readFailedTitle: 'Deine Erinnerungen konnten nicht geöffnet werden',
@@ -82,8 +82,8 @@ export const de: Translation<'one' | 'other'> = {
     movedToTomorrow_other: '{{count}} Erinnerungen auf morgen verschoben',
   },
   editor: {
-    newTitle: 'Erinnerung',
-    editTitle: 'Bearbeiten',
+    newTitle: 'Neu',
+    editTitle: 'Details',
     save: 'Sichern',
     textLabel: 'Text der Erinnerung',
     textPlaceholder: 'Woran möchtest du denken?',
@@ -157,7 +157,7 @@ export const de: Translation<'one' | 'other'> = {
     clockFormat: { '12h': '12 h', '24h': '24 h' },
     language: 'Sprache',
     systemLanguage: 'System',
-    alertsSection: 'Hinweise und iCloud',
+    alertsSection: 'Hinweise und Synchronisierung',
     notifications: 'Mitteilungen',
     permission: {
       undetermined: 'Einrichten',

@@ -50,9 +50,9 @@ export const es: Translation<'one' | 'many' | 'other'> = {
   list: {
     overdue: 'Vencidos',
     noDate: 'Sin fecha',
-    toDo_one: 'Queda {{count}}',
-    toDo_many: 'Quedan {{count}}',
-    toDo_other: 'Quedan {{count}}',
+    toDo_one: 'Queda\u00a0{{count}}',
+    toDo_many: 'Quedan\u00a0{{count}}',
+    toDo_other: 'Quedan\u00a0{{count}}',
     allDone: 'Todo listo',
     progress: 'Completados hoy: {{done}} de {{total}}',
     moveToToday: 'Pasar a hoy',

@@ -51,9 +51,9 @@ export const pt: Translation<'one' | 'many' | 'other'> = {
   list: {
     overdue: 'Atrasados',
     noDate: 'Sem data',
-    toDo_one: 'Falta {{count}}',
-    toDo_many: 'Faltam {{count}}',
-    toDo_other: 'Faltam {{count}}',
+    toDo_one: 'Falta\u00a0{{count}}',
+    toDo_many: 'Faltam\u00a0{{count}}',
+    toDo_other: 'Faltam\u00a0{{count}}',
     allDone: 'Tudo feito',
     progress: 'Concluídos hoje: {{done}} de {{total}}',
     moveToToday: 'Mover para hoje',

@@ -85,7 +85,7 @@ export const tr: Translation<'one' | 'other'> = {
     movedToTomorrow_other: '{{count}} anımsatıcı yarına taşındı',
   },
   editor: {
-    newTitle: 'Yeni anımsatıcı',
+    newTitle: 'Anımsatıcı',
     editTitle: 'Düzenle',
     save: 'Kaydet',
     textLabel: 'Anımsatıcı metni',
