@@ -1,0 +1,14 @@
+<locale-config xmlns:android="http://schemas.android.com/apk/res/android">
+    <locale android:name="en" />
+    <locale android:name="uk" />
+    <locale android:name="zh-Hans" />
+    <locale android:name="es" />
+    <locale android:name="pt" />
+    <locale android:name="ja" />
+    <locale android:name="tr" />
+    <locale android:name="fr" />
+    <locale android:name="de" />
+    <locale android:name="it" />
+    <locale android:name="ar" />
+    <locale android:name="ko" />
+</locale-config>
