@@ -1,0 +1,4 @@
+import HapticFeedback from 'react-native-haptic-feedback';
+import type { Haptics } from '../platform/Haptics';
+
+export const haptics: Haptics = { playTick: () => HapticFeedback.trigger('impactLight') };
