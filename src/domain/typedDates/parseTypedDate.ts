@@ -1,27 +1,53 @@
-import { casual } from 'chrono-node/en';
-import type { ClockTime, IsoDate } from '../calendar';
 import type { Clock } from '../clock';
+import { createCache } from '../createCache';
 import type { Language } from '../language';
 import { isValidText } from '../reminder';
-import { toWallClock } from '../timeZone';
+import { createPhraseFinder } from './createPhraseFinder';
+import type { Phrase, PhraseFinder } from './createPhraseFinder';
+import { hasDayField, hasTimeField, mergeFields } from './dateFields';
+import { isPartOfTitle } from './isPartOfTitle';
+import { removeSpan } from './removeSpan';
+import { resolveDue } from './resolveDue';
+import type { Due } from './resolveDue';
+import { VOCABULARIES } from './vocabularies';
 
-export interface TypedDate {
+export interface TypedDate extends Due {
   /** The input without its date phrase. */
   text: string;
-  dueDate: IsoDate;
-  dueTime: ClockTime | null;
 }
 
-/** Returns the due date that `input` states, or `null`. Only English is parsed so far. */
+const getCachedPhraseFinder = createCache<PhraseFinder>();
+
+function findPhrases(input: string, language: Language): Phrase[] {
+  const vocabulary = VOCABULARIES[language];
+  const phraseFinder = getCachedPhraseFinder(language, () => createPhraseFinder(vocabulary));
+  return phraseFinder(input).filter(
+    (phrase) => vocabulary.capitalizesNouns || !isPartOfTitle(input, phrase),
+  );
+}
+
+/** A part of the day is not usable alone: "Run in the morning" states no day. */
+function isUsable({ fields }: Phrase): boolean {
+  return !fields.isUnsupported && (hasDayField(fields) || hasTimeField(fields));
+}
+
+/**
+ * Returns the due date that `input` states and the text that remains, or `null` if there is no
+ * date, no remaining text, or doubt about the date: a wrong date is worse than none.
+ */
 export function parseTypedDate(input: string, language: Language, now: Clock): TypedDate | null {
-  if (language !== 'en' || !isValidText(input)) return null;
+  if (!isValidText(input)) return null;
 
-  const reference = { instant: new Date(`${now.date}T${now.time}Z`), timezone: 0 };
-  const [result] = casual.parse(input, reference, { forwardDate: true });
-  if (!result) return null;
+  const trimmedInput = input.trim();
+  const phrases = findPhrases(trimmedInput, language);
+  const usablePhrases = phrases.filter(isUsable);
+  if (usablePhrases.length === 0) return null;
 
-  const text = input.replace(result.text, '').replace(/\s+/g, ' ').trim();
-  if (text === '') return null;
-  const { date, time } = toWallClock(result.date().getTime(), 'UTC');
-  return { text, dueDate: date, dueTime: result.start.isCertain('hour') ? time : null };
+  const fields = usablePhrases.map((phrase) => phrase.fields).reduce(mergeFields);
+  // In "Every Monday gym at 6", the time belongs to the unsupported phrase, not to today.
+  if (!hasDayField(fields) && phrases.some((phrase) => phrase.fields.isUnsupported)) return null;
+
+  const due = resolveDue(fields, now);
+  const text = usablePhrases.reduceRight(removeSpan, trimmedInput);
+  return due && text !== '' ? { text, ...due } : null;
 }

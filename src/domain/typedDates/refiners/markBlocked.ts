@@ -1,0 +1,19 @@
+import type { Grammar } from '../compileGrammar';
+import { Fragment } from '../Fragment';
+import type { ParsingContext } from '../Fragment';
+import { matchAt } from '../patterns';
+
+/** Marks a fragment as unsupported when the word before or after it changes its meaning. */
+export function markBlocked(
+  fragments: Fragment[],
+  context: ParsingContext,
+  grammar: Grammar,
+): Fragment[] {
+  return fragments.map((fragment) => {
+    const { innerSpan, outerSpan } = fragment;
+    const blocker =
+      matchAt(grammar.blockingPrefix, context.text, innerSpan.start) ??
+      matchAt(grammar.blockingSuffix, context.text, outerSpan.end);
+    return blocker ? new Fragment(context, grammar, innerSpan, { isUnsupported: true }) : fragment;
+  });
+}
