@@ -7,9 +7,9 @@ import type { Reminder } from './reminder';
 
 const UUID_PATTERN = /^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$/;
 /** Stops at the year 8999, so that date arithmetic never reaches a fifth digit. */
-const DATE_PATTERN = /^[1-8]\d\d\d-\d\d-\d\d$/;
+const DATE_PATTERN = /^[1-8]\d\d\d-(?:0[1-9]|1[0-2])-\d\d$/;
 const TIME_PATTERN = /^(?:[01]\d|2[0-3]):[0-5]\d$/;
-const TIMESTAMP_SUFFIX_PATTERN = /^T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d\d\dZ$/;
+const TIMESTAMP_PATTERN = /^\d\d\d\d-\d\d-\d\dT(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d\d\dZ$/;
 
 const LEAD_MINUTE_VALUES = new Set<unknown>(LEAD_MINUTES);
 const FREQUENCY_VALUES = new Set<unknown>(FREQUENCIES);
@@ -37,8 +37,8 @@ function isClockTime(value: unknown): boolean {
 export function isTimestamp(value: unknown): boolean {
   return (
     typeof value === 'string' &&
-    isIsoDate(value.slice(0, ISO_DATE_FORMAT.length)) &&
-    TIMESTAMP_SUFFIX_PATTERN.test(value.slice(ISO_DATE_FORMAT.length))
+    TIMESTAMP_PATTERN.test(value) &&
+    isIsoDate(value.slice(0, ISO_DATE_FORMAT.length))
   );
 }
 

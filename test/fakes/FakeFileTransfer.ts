@@ -5,6 +5,7 @@ export class FakeFileTransfer implements FileTransfer {
   /** The result of `pickFile`; `null` stands for a cancelled picker. */
   pickedFile: PickedFile | null = null;
   isExportFailing = false;
+  isPickFailing = false;
 
   exportFile(fileName: string, contents: string): Promise<void> {
     if (this.isExportFailing) {
@@ -15,7 +16,16 @@ export class FakeFileTransfer implements FileTransfer {
   }
 
   pickFile(): Promise<PickedFile | null> {
+    if (this.isPickFailing) {
+      return Promise.reject(new Error('FakeFileTransfer: isPickFailing is set.'));
+    }
     return Promise.resolve(this.pickedFile);
+  }
+
+  setPickedBytes(bytes: Uint8Array) {
+    // Like the phone's decoder, it rejects invalid UTF-8 and keeps a byte order mark.
+    const decoder = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true });
+    this.pickedFile = { sizeBytes: bytes.length, readText: async () => decoder.decode(bytes) };
   }
 
   setPickedText(text: string) {

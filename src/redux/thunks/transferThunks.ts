@@ -25,14 +25,14 @@ export function exportReminders(): AppThunk<Promise<void>> {
 /** Resolves to the outcome to show, or to `null` when the user cancels the picker. */
 function importPickedFile(): AppThunk<Promise<Transfer | null>> {
   return async (dispatch, _getState, { platform, reminderAccess, syncEngine }) => {
-    const { fileTransfer, timeProvider } = platform;
+    const { fileTransfer, timeProvider, logger } = platform;
     const file = await fileTransfer.pickFile();
     if (!file) return null;
 
     const onProgress = (progress: number) =>
       dispatch(transferChanged({ status: 'importing', progress }));
     onProgress(0);
-    const result = await readExportFile(file);
+    const result = await readExportFile(file, logger);
     if ('cause' in result) return { status: 'rejected', cause: result.cause };
 
     // The merge must see the tombstones of other devices, or they would delete what it adds.
@@ -51,7 +51,7 @@ export function importReminders(): AppThunk<Promise<void>> {
     try {
       dispatch(transferChanged(await dispatch(importPickedFile())));
     } catch (error) {
-      platform.logger.warn('Reading the picked file failed.', error);
+      platform.logger.warn('Importing failed.', error);
       dispatch(transferChanged({ status: 'rejected', cause: 'unreadable' }));
     }
   };

@@ -1,5 +1,3 @@
 export const EXPORT_FORMAT = 'reminders-export';
+/** A new optional field does not raise it: an import ignores unknown keys. */
 export const EXPORT_VERSION = 1;
-
-/** What a UTF-8 decoder puts in place of invalid bytes. An export holds it only as an escape. */
-export const REPLACEMENT_CHARACTER = '\ufffd';

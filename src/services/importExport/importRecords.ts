@@ -1,13 +1,13 @@
 import { compareVersions, getNextUpdatedAt } from '../../domain/conflicts';
 import type { Reminder } from '../../domain/reminder';
 import { findInvalidField, isJsonObject, isReminder } from '../../domain/reminderSchema';
+import { splitIntoBatches } from '../../domain/splitIntoBatches';
 import type { TimeProvider } from '../../platform/TimeProvider';
 import type { ReminderAccess } from '../ReminderAccess';
-import { splitIntoBatches } from '../../domain/splitIntoBatches';
 import { normalizeRecord } from './normalizeRecord';
 
 /** The UI can draw a frame between two batches. */
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 2500;
 const MAX_LISTED_INVALID_COUNT = 10;
 
 export interface ImportSummary {
@@ -50,8 +50,8 @@ async function validateRecords(
     // An export holds no tombstones, so a file never deletes.
     if (isReminder(record) && !record.deleted) {
       const duplicate = remindersById.get(record.id);
-      if (!duplicate || compareVersions(record, duplicate) > 0)
-        remindersById.set(record.id, record);
+      const isNewest = !duplicate || compareVersions(record, duplicate) > 0;
+      if (isNewest) remindersById.set(record.id, record);
     } else if (invalidRecords.length < MAX_LISTED_INVALID_COUNT) {
       invalidRecords.push({ index, field: record && (findInvalidField(record) ?? 'deleted') });
     }
@@ -75,10 +75,8 @@ async function mergeReminders(reminders: readonly Reminder[], context: ImportCon
         counts.added += 1;
       } else if (existing.deleted) {
         // Sync would delete it again if it were not newer than its tombstone.
-        queued.push({
-          ...reminder,
-          updatedAt: getNextUpdatedAt(existing, timeProvider.getNowMs()),
-        });
+        const updatedAt = getNextUpdatedAt(existing, timeProvider.getNowMs());
+        queued.push(updatedAt > reminder.updatedAt ? { ...reminder, updatedAt } : reminder);
         counts.added += 1;
       } else if (reminder.updatedAt > existing.updatedAt) {
         queued.push(reminder);

@@ -1,5 +1,5 @@
 import { toTimestamp } from '../../domain/calendar';
-import { isIsoDate, isJsonObject } from '../../domain/reminderSchema';
+import { isJsonObject, isTimestamp } from '../../domain/reminderSchema';
 
 // Each function returns a value that it cannot normalize unchanged, for validation to reject.
 
@@ -8,7 +8,7 @@ const CANONICAL_TIMESTAMP_LENGTH = 'YYYY-MM-DDTHH:mm:ss.sssZ'.length;
 const TIME_PATTERN = /^(\d{1,2}:\d\d)(?::00)?$/;
 /** A timestamp without an offset is ambiguous, so it does not match. */
 const TIMESTAMP_PATTERN =
-  /^(\d{4}-\d\d-\d\d)T(\d\d:\d\d)(?::(\d\d)(?:\.(\d+))?)?(?:Z|([+-]\d\d):?(\d\d)?)$/;
+  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?::(\d\d)(?:\.(\d+))?)?(?:Z|([+-]\d\d)(?::?(\d\d))?)$/;
 
 function normalizeTime(value: unknown): unknown {
   if (typeof value !== 'string' || value.length === CANONICAL_TIME_LENGTH) return value ?? null;
@@ -17,14 +17,17 @@ function normalizeTime(value: unknown): unknown {
 
 function normalizeTimestamp(value: unknown): unknown {
   if (typeof value !== 'string') return value ?? null;
-  if (value.length === CANONICAL_TIMESTAMP_LENGTH && value.endsWith('Z')) return value;
+  const isCanonical =
+    value.length === CANONICAL_TIMESTAMP_LENGTH && value.endsWith('Z') && value.includes('T');
+  if (isCanonical) return value;
+  const match = TIMESTAMP_PATTERN.exec(value);
+  if (!match) return value;
   const [, date, time, seconds = '00', fraction = '', offsetHours = '+00', offsetMinutes = '00'] =
-    TIMESTAMP_PATTERN.exec(value) ?? [];
-  if (!isIsoDate(date)) return value;
-  const milliseconds = fraction.padEnd(3, '0').slice(0, 3);
-  const epochMs = Date.parse(
-    `${date}T${time}:${seconds}.${milliseconds}${offsetHours}:${offsetMinutes}`,
-  );
+    match;
+  const localTime = `${date}T${time}:${seconds}.${fraction.padEnd(3, '0').slice(0, 3)}`;
+  // `Date.parse` turns 30 February into 2 March.
+  if (!isTimestamp(`${localTime}Z`)) return value;
+  const epochMs = Date.parse(`${localTime}${offsetHours}:${offsetMinutes}`);
   return Number.isNaN(epochMs) ? value : toTimestamp(epochMs);
 }
 

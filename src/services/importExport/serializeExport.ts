@@ -1,6 +1,6 @@
 import { toTimestamp } from '../../domain/calendar';
 import type { Reminder } from '../../domain/reminder';
-import { EXPORT_FORMAT, EXPORT_VERSION, REPLACEMENT_CHARACTER } from './exportFormat';
+import { EXPORT_FORMAT, EXPORT_VERSION } from './exportFormat';
 
 export function serializeExport(reminders: readonly Reminder[], nowMs: number): string {
   const file = {
@@ -9,5 +9,5 @@ export function serializeExport(reminders: readonly Reminder[], nowMs: number): 
     exportedAt: toTimestamp(nowMs),
     reminders,
   };
-  return JSON.stringify(file, null, 2).replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
+  return JSON.stringify(file, null, 2);
 }
