@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { serializeExport } from '../src/services/importExport/serializeExport';
-import { buildReminder } from '../test/buildReminder';
+import { buildId, buildReminder } from '../test/buildReminder';
 import {
   POPOVER_VIEWPORT,
   TABLET_VIEWPORT,
@@ -31,7 +31,11 @@ const LONG_TEXT = 'Ask about the warranty, the delivery date and the spare parts
   .slice(0, 1000);
 const LONG_URL = `https://example.org/${'library/catalogue/'.repeat(6)}renewals?item=20270108`;
 const IMPORT_CONTENTS = serializeExport(
-  [buildReminder(), buildReminder(), buildReminder({ dueDate: '2027-02-30' })],
+  [
+    buildReminder({ id: buildId(101) }),
+    buildReminder({ id: buildId(102) }),
+    buildReminder({ dueDate: '2027-02-30' }),
+  ],
   0,
 );
 const TODAY_TEXTS = [

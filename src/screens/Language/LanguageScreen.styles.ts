@@ -1,7 +1,6 @@
 import { createStylesHook } from '../../theme/createStylesHook';
 
 export const useStyles = createStylesHook(({ colors, sizes, spacing }) => ({
-  options: { padding: spacing.screen, paddingTop: spacing.sm },
   option: {
     flexDirection: 'row',
     alignItems: 'center',

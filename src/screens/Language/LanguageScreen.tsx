@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { SubScreen } from '../../components/SubScreen';
+import { SubScreenScrollView } from '../../components/SubScreenScrollView';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { LANGUAGE_SETTINGS } from '../../domain/settings';
@@ -15,12 +15,11 @@ import { useStyles } from './LanguageScreen.styles';
 export function LanguageScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const [language, setLanguage] = useSetting('language');
   return (
     <SubScreen title={t('settings.language')}>
-      <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
-        <View role="radiogroup" style={styles.options}>
+      <SubScreenScrollView>
+        <View role="radiogroup">
           <Card>
             {LANGUAGE_SETTINGS.map((option) => (
               <Touchable
@@ -40,7 +39,7 @@ export function LanguageScreen() {
             ))}
           </Card>
         </View>
-      </ScrollView>
+      </SubScreenScrollView>
     </SubScreen>
   );
 }

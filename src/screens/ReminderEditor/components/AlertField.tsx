@@ -11,6 +11,8 @@ import { enableNotifications } from '../../../redux/thunks/notificationThunks';
 import { useAlertStatus } from '../useAlertStatus';
 import { useDraftField } from '../useDraftField';
 
+const STATUS_COLORS = { scheduled: 'accentStrong', passed: 'textMuted', off: 'danger' } as const;
+
 export function AlertField() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -30,7 +32,7 @@ export function AlertField() {
         icon={kind === 'scheduled' ? Bell : BellOff}
         title={t('editor.alert')}
         detail={message}
-        detailColor={kind === 'scheduled' ? 'accentStrong' : 'danger'}
+        detailColor={STATUS_COLORS[kind]}
       >
         {kind === 'off' && (
           <Button

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Fade } from '../../../components/Fade';
 import { StorageNotices } from '../../../components/StorageNotices';
 import { UndoToasts } from '../../../components/UndoToasts';
+import { useTheme } from '../../../theme/theme';
 import { useListKeyCommands } from '../useListKeyCommands';
-import { BottomFade } from './BottomFade';
 import { DeviceOnlyBanner } from './DeviceOnlyBanner';
 import { ListFilter } from './ListFilter';
 import { ListHeader } from './ListHeader';
@@ -14,6 +15,7 @@ import { ReminderList } from './ReminderList';
 
 export function ListPane() {
   const styles = useStyles();
+  const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   useListKeyCommands();
@@ -31,11 +33,17 @@ export function ListPane() {
       <StorageNotices />
       <View style={styles.fill}>
         <ReminderList bottomInset={footerHeight} />
+        <View aria-hidden style={styles.topFade}>
+          <Fade opaqueEdge="top" height={spacing.lg} />
+        </View>
         <View
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom: insets.bottom }]}
         >
-          <BottomFade />
+          <View aria-hidden style={styles.backdrop}>
+            <Fade opaqueEdge="bottom" height={spacing.xxxl} />
+            <View style={styles.backdropFill} />
+          </View>
           <UndoToasts />
           <QuickAddBar />
         </View>
