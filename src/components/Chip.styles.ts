@@ -8,6 +8,7 @@ export const useStyles = createStylesHook(({ colors, radii, sizes, spacing, stro
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.xl,
   },
+  half: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, maxWidth: '100%' },
   chip: {
     flexGrow: 1,
     justifyContent: 'center',

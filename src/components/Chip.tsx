@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStyles } from './Chip.styles';
@@ -29,11 +30,18 @@ export function Chip({ text, label = text, isSelected, onPress }: ChipProps) {
   );
 }
 
+/** One line of chips. When they do not fit, it breaks in the middle, so that none is left alone. */
 export function ChipGroup({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const chips = Children.toArray(children);
+  const middleIndex = Math.floor(chips.length / 2);
   return (
     <View role="radiogroup" style={styles.group}>
-      {children}
+      {[chips.slice(0, middleIndex), chips.slice(middleIndex)].map((half, index) => (
+        <View key={index} style={[styles.half, { flexGrow: half.length }]}>
+          {half}
+        </View>
+      ))}
     </View>
   );
 }

@@ -1,6 +1,5 @@
-import { useWindowDimensions } from 'react-native';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import type { ColorName } from '../theme/colors';
-import { NARROW_LAYOUT_MAX_WIDTH } from '../theme/metrics';
 import { MAX_HEADER_FONT_SCALE } from '../theme/typography';
 import { Text } from './Text';
 
@@ -11,7 +10,7 @@ interface TitleProps {
 
 /** A screen's title, on one line. */
 export function Title({ color, children }: TitleProps) {
-  const isNarrow = useWindowDimensions().width <= NARROW_LAYOUT_MAX_WIDTH;
+  const isNarrow = useIsNarrowLayout();
   return (
     <Text
       role="heading"

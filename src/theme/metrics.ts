@@ -22,6 +22,8 @@ const REGULAR_METRICS = {
     dialogIcon: 56,
     swipeAction: 88,
     grabber: 36,
+    /** Below this window width, titles are smaller and dates shorter. */
+    narrowWindow: 375,
     listPane: 400,
     dialog: 340,
     message: 320,
@@ -53,6 +55,7 @@ const COMPACT_METRICS: Metrics = {
     dialogIcon: 40,
     swipeAction: 72,
     grabber: 28,
+    narrowWindow: 280,
     listPane: 360,
     dialog: 280,
     message: 260,
@@ -68,6 +71,3 @@ export const METRICS: Record<Density, Metrics> = {
 
 /** From this window width, the list and the Editor are side by side. */
 export const SPLIT_LAYOUT_MIN_WIDTH = 768;
-
-/** Up to this window width, titles are smaller. */
-export const NARROW_LAYOUT_MAX_WIDTH = 374;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { SubScreen } from '../../components/SubScreen';
-import { SubScreenScrollView } from '../../components/SubScreenScrollView';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { LANGUAGE_SETTINGS } from '../../domain/settings';
@@ -18,7 +18,7 @@ export function LanguageScreen() {
   const [language, setLanguage] = useSetting('language');
   return (
     <SubScreen title={t('settings.language')}>
-      <SubScreenScrollView>
+      <ScreenScrollView>
         <View role="radiogroup">
           <Card>
             {LANGUAGE_SETTINGS.map((option) => (
@@ -39,7 +39,7 @@ export function LanguageScreen() {
             ))}
           </Card>
         </View>
-      </SubScreenScrollView>
+      </ScreenScrollView>
     </SubScreen>
   );
 }

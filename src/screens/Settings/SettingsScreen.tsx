@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { version } from '../../../package.json';
 import { SubScreen } from '../../components/SubScreen';
-import { SubScreenScrollView } from '../../components/SubScreenScrollView';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { AlertsSection } from './components/AlertsSection';
@@ -20,7 +20,7 @@ export function SettingsScreen() {
       title={t('settings.title')}
       dialog={transfer && <TransferDialog transfer={transfer} />}
     >
-      <SubScreenScrollView>
+      <ScreenScrollView>
         <DisplaySection />
         <AlertsSection />
         <DataSection />
@@ -32,7 +32,7 @@ export function SettingsScreen() {
             {t('settings.version', { version })}
           </Text>
         </View>
-      </SubScreenScrollView>
+      </ScreenScrollView>
     </SubScreen>
   );
 }

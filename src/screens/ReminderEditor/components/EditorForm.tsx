@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, Platform } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { deleteReminder } from '../../../redux/thunks/reminderThunks';
@@ -19,7 +19,6 @@ import { TimeField } from './TimeField';
 export function EditorForm() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const { density } = usePlatform();
   const reminderId = useAppSelector((state) => state.editor.form.reminderId);
@@ -33,37 +32,35 @@ export function EditorForm() {
       style={styles.form}
     >
       <EditorHeader title={t(reminderId === null ? 'editor.newTitle' : 'editor.editTitle')} />
-      <ScrollView
+      <ScreenScrollView
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: insets.bottom }}
+        contentContainerStyle={styles.cards}
       >
-        <View style={styles.cards}>
+        <Card>
+          <ReminderTextField autoFocus={reminderId === null || density === 'compact'} />
+        </Card>
+        <Card>
+          <DateField />
+          <TimeField />
+        </Card>
+        {dueDate !== null && (
           <Card>
-            <ReminderTextField autoFocus={reminderId === null || density === 'compact'} />
+            <AlertField />
+            <RepeatField />
           </Card>
-          <Card>
-            <DateField />
-            <TimeField />
-          </Card>
-          {dueDate !== null && (
-            <Card>
-              <AlertField />
-              <RepeatField />
-            </Card>
-          )}
-          {reminderId !== null && (
-            <Button
-              variant="plain"
-              color="danger"
-              icon={Trash}
-              label={t('editor.delete')}
-              onPress={() => void dispatch(deleteReminder(reminderId))}
-            />
-          )}
-        </View>
-      </ScrollView>
+        )}
+        {reminderId !== null && (
+          <Button
+            variant="plain"
+            color="danger"
+            icon={Trash}
+            label={t('editor.delete')}
+            onPress={() => void dispatch(deleteReminder(reminderId))}
+          />
+        )}
+      </ScreenScrollView>
     </KeyboardAvoidingView>
   );
 }

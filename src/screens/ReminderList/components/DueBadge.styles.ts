@@ -8,4 +8,5 @@ export const useStyles = createStylesHook(({ radii, spacing }) => ({
     borderRadius: radii.badge,
     pointerEvents: 'none',
   },
+  hidden: { opacity: 0 },
 }));

@@ -2,40 +2,44 @@ import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import type { Reminder } from '../../../domain/reminder';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
-import type { ColorName } from '../../../theme/colors';
 import { useTheme } from '../../../theme/theme';
 import { useStyles } from './DueBadge.styles';
 
-function Badge({ text, color, fill }: { text: string; color: ColorName; fill: ColorName }) {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  return (
-    <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
-      <Text variant="badge" color={color}>
-        {text}
-      </Text>
-    </View>
-  );
-}
+const BADGE_COLORS = {
+  open: { text: 'onTint', fill: 'accentTint' },
+  overdue: { text: 'danger', fill: 'dangerTint' },
+  done: { text: 'textMuted', fill: 'background' },
+} as const;
 
 interface DueBadgeProps {
   reminder: Reminder;
   isOverdue: boolean;
+  /** A hidden badge keeps its space. */
+  isHidden: boolean;
 }
 
 /** A row's time. In Overdue, where the section does not tell the day, it adds the date. */
-export function DueBadge({ reminder: { dueDate, dueTime, done }, isOverdue }: DueBadgeProps) {
+export function DueBadge({
+  reminder: { dueDate, dueTime, done },
+  isOverdue,
+  isHidden,
+}: DueBadgeProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const formatter = useDateFormatter();
-  if (isOverdue && dueDate !== null) {
-    const text = formatter.formatDateAndTime(dueDate, dueTime, 'compactDate');
-    return <Badge text={text} color="danger" fill="dangerTint" />;
-  }
-  if (dueTime === null) return null;
+  const time = dueTime === null ? null : formatter.formatTime(dueTime);
+  const label =
+    isOverdue && dueDate !== null
+      ? formatter.formatDateAndTime(dueDate, dueTime, 'compactDate')
+      : time;
+  if (label === null) return null;
+
+  const { text, fill } = done ? BADGE_COLORS.done : BADGE_COLORS[isOverdue ? 'overdue' : 'open'];
   return (
-    <Badge
-      text={formatter.formatTime(dueTime)}
-      color={done ? 'textMuted' : 'onTint'}
-      fill={done ? 'background' : 'accentTint'}
-    />
+    <View style={[styles.badge, { backgroundColor: colors[fill] }, isHidden && styles.hidden]}>
+      <Text variant="badge" color={text}>
+        {label}
+      </Text>
+    </View>
   );
 }

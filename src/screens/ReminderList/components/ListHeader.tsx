@@ -8,6 +8,7 @@ import { Text } from '../../../components/Text';
 import { Title } from '../../../components/Title';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { useKeyCommands } from '../../../hooks/useKeyCommands';
 import {
   selectDoneTodayCount,
@@ -23,6 +24,7 @@ export function ListHeader() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const formatter = useDateFormatter();
   const today = useAppSelector(selectToday);
   const dueCount = useAppSelector(selectDueCount);
@@ -35,7 +37,9 @@ export function ListHeader() {
     return command === 'openSettings';
   });
 
-  const date = formatter.formatDayAndMonth(today);
+  const date = isNarrow
+    ? formatter.formatDate(today, 'compactDate')
+    : formatter.formatDayAndMonth(today);
   const status = dueCount > 0 ? t('list.toDo', { count: dueCount }) : t('list.allDone');
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>

@@ -25,5 +25,15 @@ export const useStyles = createStylesHook(({ colors, radii, sizes, spacing, stro
     pointerEvents: 'box-none',
   },
   labels: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', pointerEvents: 'box-none' },
-  hoverActions: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.xs },
+  // They cover the end of the row, so that its text does not wrap again under the pointer.
+  hoverActions: {
+    position: 'absolute',
+    end: spacing.xs,
+    top: '50%',
+    marginTop: -sizes.target / 2,
+    flexDirection: 'row',
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.floating,
+  },
 }));

@@ -73,7 +73,7 @@ export const ReminderRow = memo(function ReminderRow({ reminder }: { reminder: R
             />
             {!done && <RowDetails reminder={reminder} />}
           </View>
-          <DueBadge reminder={reminder} isOverdue={isOverdue} />
+          <DueBadge reminder={reminder} isOverdue={isOverdue} isHidden={isHovered} />
         </View>
         {isHovered && (
           <View style={styles.hoverActions}>
