@@ -38,6 +38,13 @@ function toDraft({ text, dayOffset, dueTime, leadMinutes, frequency }, today) {
   return { text, dueDate, dueTime, leadMinutes: dueTime ? leadMinutes : 0, frequency };
 }
 
+/** Every fifth one is snoozed, so that snoozes occur on past and distant due dates too. */
+function buildInitialReminder(draft, index, startDate) {
+  const reminder = createReminderFromDraft(buildId(index), toDraft(draft, startDate), index);
+  const isSnoozed = index % 5 === 0 && reminder.dueDate !== null;
+  return isSnoozed ? { ...reminder, snoozedUntil: `${startDate}T14:00:00.000Z` } : reminder;
+}
+
 function pickItem(items, index) {
   return items[index % items.length];
 }
@@ -131,9 +138,7 @@ it.each([
     const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
       const { startDate, timeZone, isAndroid, drafts, steps } = scenario;
       jest.clearAllTimers();
-      const reminders = drafts.map((draft, index) =>
-        createReminderFromDraft(buildId(index), toDraft(draft, startDate), index),
-      );
+      const reminders = drafts.map((draft, index) => buildInitialReminder(draft, index, startDate));
       const run = { app: await createTestApp({ now: `${startDate}T08:00`, timeZone, reminders }) };
       run.app.scheduler.requiresRescheduleOnLaunch = isAndroid;
       run.app.scheduler.deliveryDelayMs = isAndroid ? 10 * MINUTE_MS : 0;
