@@ -99,7 +99,8 @@ function createNumberPlaceholders(numbers: Vocabulary['numbers']): Placeholders 
 
   return {
     year: createNumber('year', '(?:19|20)\\d\\d', []),
-    month: createNumber('month', '(?:0?[1-9]|1[0-2])', []),
+    shortYear: { source: '[2-4]\\d', readText: (text) => ({ year: Number(`20${text}`) }) },
+    month: createNumber('month', '(?:0?[1-9]|1[0-2])'),
     day: createNumber('day', '(?:0?[1-9]|[12]\\d|3[01])'),
     hour: { ...createNumber('hour', '\\d\\d?'), readText: readHour },
     minute: createNumber('minute', '\\d\\d?'),

@@ -5,6 +5,7 @@ import { isValidText } from '../reminder';
 import { createPhraseFinder } from './createPhraseFinder';
 import type { Phrase, PhraseFinder } from './createPhraseFinder';
 import { hasDayField, hasTimeField, mergeFields } from './dateFields';
+import type { DateFields } from './dateFields';
 import { isPartOfTitle } from './isPartOfTitle';
 import { removeSpan } from './removeSpan';
 import { resolveDue } from './resolveDue';
@@ -31,6 +32,15 @@ function isUsable({ fields }: Phrase): boolean {
   return !fields.isUnsupported && (hasDayField(fields) || hasTimeField(fields));
 }
 
+/** Whether an unsupported phrase holds the day or time that `fields` lack: "Every Monday gym at 6". */
+function isIncomplete(fields: DateFields, phrases: readonly Phrase[]): boolean {
+  const unsupportedFields = phrases
+    .map((phrase) => phrase.fields)
+    .filter(({ isUnsupported }) => isUnsupported);
+  if (!hasDayField(fields)) return unsupportedFields.length > 0;
+  return !hasTimeField(fields) && unsupportedFields.some(hasTimeField);
+}
+
 /**
  * Returns the due date that `input` states and the text that remains, or `null` if there is no
  * date, no remaining text, or doubt about the date: a wrong date is worse than none.
@@ -44,8 +54,7 @@ export function parseTypedDate(input: string, language: Language, now: Clock): T
   if (usablePhrases.length === 0) return null;
 
   const fields = usablePhrases.map((phrase) => phrase.fields).reduce(mergeFields);
-  // In "Every Monday gym at 6", the time belongs to the unsupported phrase, not to today.
-  if (!hasDayField(fields) && phrases.some((phrase) => phrase.fields.isUnsupported)) return null;
+  if (isIncomplete(fields, phrases)) return null;
 
   const due = resolveDue(fields, now);
   const text = usablePhrases.reduceRight(removeSpan, trimmedInput);

@@ -25,6 +25,6 @@ export function removeSpan(text: string, { start, end }: Span): string {
   const rightGap = text.slice(end, afterIndex);
   // Two commas enclosed the span. Other punctuation still divides the remaining text.
   if (leftGap.includes(',') && rightGap.includes(',')) return `${before} ${after}`;
-  const hasRightPunctuation = rightGap.trim() !== '';
-  return before + (hasRightPunctuation ? rightGap : leftGap || rightGap) + after;
+  const hasRightDivider = /[^ ]/.test(rightGap);
+  return before + (hasRightDivider ? rightGap : leftGap || rightGap) + after;
 }

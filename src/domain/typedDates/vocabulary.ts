@@ -7,7 +7,8 @@ import type { DateFields, DayPart } from './dateFields';
  * Cyrillic letters.
  *
  * Table keys may contain placeholders. `{hour}`, `{day}`, `{dayCount}` and the other numeric
- * `DateFields` match a number and set that field. `Vocabulary` documents the rest.
+ * `DateFields` match a number and set that field. `{shortYear}` matches 27 for 2027, and
+ * `{hourAndMinute}` matches 930 for 9:30. `Vocabulary` documents the rest.
  */
 export type Pattern = string;
 
@@ -34,7 +35,7 @@ export type PatternTable = Record<Pattern, Meaning>;
 export interface Vocabulary {
   /** The chrono-node locale that reads a day with its month. */
   locale?: Chrono;
-  /** `{monthName}`, from January, for a language without a `locale`. */
+  /** `{monthName}`, from January. */
   months?: Pattern[];
   /** Number words by value. */
   numbers: Record<number, Pattern>;

@@ -1,29 +1,40 @@
 import type { Chrono, ParsedResult } from 'chrono-node/en';
 import type { Grammar } from '../compileGrammar';
+import type { DateFields } from '../dateFields';
 import { Fragment } from '../Fragment';
-import type { ParsingContext } from '../Fragment';
+import type { ParsingContext, Span } from '../Fragment';
 import { maskText } from '../patterns';
-import type { Meaning } from '../vocabulary';
 
 const NUMERIC_DATE_PATTERN = /^[\d\s./-]+$/;
-/** A month of three letters may be a word or a name: "Call Jan 2 more times". */
-const SHORT_MONTH_PATTERN = /^(?!.*[a-z]{4})[ -~]+$/;
-/** Some locales include the separators around a date in its text. */
-const TRIMMED_TEXT_PATTERN = /[^ ,].*[^ ,]/;
 
-/** The locales would read the hour in "15 March 20:00" as a year. */
-function maskTimes(text: string, fragments: readonly Fragment[]): string {
-  return fragments
-    .filter(
-      ({ fields, position }) => fields.hour !== undefined && (!position || 'minute' in fields),
-    )
-    .reduce(
-      (result, { innerSpan, text: time }) =>
-        result.slice(0, innerSpan.start) + maskText(time) + result.slice(innerSpan.end),
-      text,
-    );
+function isDayOnly({ fields }: Fragment): boolean {
+  return fields.day !== undefined && fields.month === undefined;
 }
 
+/** Returns what the locale reads in place of `fragment`. The length is unchanged. */
+function rewriteFragment(fragment: Fragment): string {
+  const { text, fields, position } = fragment;
+  // The locales would read the hour in "15 March 20:00" as a year.
+  if (fields.hour !== undefined && (!position || fields.minute !== undefined))
+    return maskText(text);
+  // They also miss a day that is spelled out or hyphenated: "premier", "15-го".
+  if (isDayOnly(fragment) && /^\D+$|-/.test(text)) {
+    return String(fields.day).padStart(text.length, maskText(text));
+  }
+  return text;
+}
+
+function rewriteText(text: string, fragments: readonly Fragment[]): string {
+  return fragments.reduce((result, fragment) => {
+    const replacement = rewriteFragment(fragment);
+    if (replacement === fragment.text) return result;
+    return (
+      result.slice(0, fragment.innerSpan.start) + replacement + result.slice(fragment.innerSpan.end)
+    );
+  }, text);
+}
+
+/** Relative results are left out because the locale computes them in the host's time zone. */
 function isCalendarDate(result: ParsedResult): boolean {
   return (
     result.start.isCertain('day') &&
@@ -33,35 +44,33 @@ function isCalendarDate(result: ParsedResult): boolean {
   );
 }
 
-function readMeaning({ start, end, text }: ParsedResult): Meaning {
-  const meaning: Meaning = end ? { isUnsupported: true } : {};
+function readFields({ start, end }: ParsedResult): DateFields {
+  const fields: DateFields = end ? { isUnsupported: true } : {};
   for (const name of ['year', 'month', 'day'] as const) {
     const value = start.get(name);
-    if (value !== null && start.isCertain(name)) meaning[name] = value;
+    if (value !== null && start.isCertain(name)) fields[name] = value;
   }
-  return SHORT_MONTH_PATTERN.test(text) ? { ...meaning, position: 'clauseEdge' } : meaning;
+  return fields;
 }
 
-/** Adds each day and month that `locale` finds. Only components that the text states are read. */
+function getSpan({ index, text }: ParsedResult, days: readonly Fragment[]): Span {
+  const rewrittenDay = days.find(
+    ({ innerSpan }) => innerSpan.start < index && index < innerSpan.end,
+  );
+  return { start: rewrittenDay?.index ?? index, end: index + text.trimEnd().length };
+}
+
+/** Adds each day with its month that the chrono-node `locale` finds. */
 export function addCalendarDates(
   fragments: Fragment[],
   context: ParsingContext,
   grammar: Grammar,
   locale: Chrono,
 ): Fragment[] {
+  const days = fragments.filter(isDayOnly);
   const calendarDates = locale
-    // With this reference, an untagged relative result lies in the past and is never offered.
-    .parse(maskTimes(context.text, fragments), new Date(0))
+    .parse(rewriteText(context.text, fragments))
     .filter(isCalendarDate)
-    .map((result) => {
-      const text = TRIMMED_TEXT_PATTERN.exec(result.text)?.[0] ?? result.text;
-      const start = result.index + result.text.indexOf(text);
-      return new Fragment(
-        context,
-        grammar,
-        { start, end: start + text.length },
-        readMeaning(result),
-      );
-    });
+    .map((result) => new Fragment(context, grammar, getSpan(result, days), readFields(result)));
   return [...fragments, ...calendarDates].sort((first, second) => first.index - second.index);
 }

@@ -10,10 +10,11 @@ export function markBlocked(
   grammar: Grammar,
 ): Fragment[] {
   return fragments.map((fragment) => {
-    const { innerSpan, outerSpan } = fragment;
+    const { fields, innerSpan, outerSpan } = fragment;
     const blocker =
       matchAt(grammar.blockingPrefix, context.text, innerSpan.start) ??
       matchAt(grammar.blockingSuffix, context.text, outerSpan.end);
-    return blocker ? new Fragment(context, grammar, innerSpan, { isUnsupported: true }) : fragment;
+    if (!blocker) return fragment;
+    return new Fragment(context, grammar, innerSpan, { ...fields, isUnsupported: true });
   });
 }

@@ -23,12 +23,16 @@ export const COMMON_PHRASES: PatternTable = {
   '{weekday}': {},
   '(?=[a-zа-я]){shortWeekday}.?': { position: 'beforeTime' },
   '{year}[./-]{month}[./-]{day}(t{hour}:{minute}(:00)?)?': {},
+  // An ambiguous or impossible numeric date, and a range of hours.
   '\\d\\d?/\\d\\d?(/\\d+)?|\\d{4}-\\d\\d-\\d\\d': UNSUPPORTED_IF_ADJACENT,
+  '\\d\\d?([:.h]\\d\\d)? [–~〜-] \\d\\d?([:.h]\\d\\d)?( [ap]m|h)?': UNSUPPORTED_IF_ADJACENT,
   '(?=\\d\\d:\\d\\d|\\d:\\d[05]){hour}:{minute}': {},
   // "3:16" may be a verse or a ratio, and "12.50" a price.
   '(?=\\d:\\d\\d){hour}:{minute}': { position: 'besideFragment' },
   '(?=\\d+.\\d[05]){hour}.{minute}': { position: 'afterFragment' },
   '{localTime}': { position: 'besideFragment' },
+  // A number that ends the text: "tomorrow 9".
+  '(?=\\d){hour}$': { position: 'afterFragment' },
 };
 
 export const MERIDIEM_PHRASES: PatternTable = {
@@ -39,7 +43,12 @@ export const MERIDIEM_PHRASES: PatternTable = {
 /** For the languages that write 25/12. */
 export const DAY_FIRST_PHRASES: PatternTable = {
   '{day}[./-]{month}[./-]{year}': {},
-  [`${IF_DAY_FIRST}{day}/{month}`]: { position: 'clauseEdge' },
+  [`${IF_DAY_FIRST}{day}/{month}(/{shortYear})?`]: { position: 'clauseEdge' },
+};
+
+/** For the languages that write 12/25. */
+export const MONTH_FIRST_PHRASES: PatternTable = {
+  '{month}/(?=1[3-9]|[23]\\d){day}(/({year}|{shortYear}))?': { position: 'clauseEdge' },
 };
 
 /** The phrase continues a range, a number or a compound: "3-4pm", "Mon-Fri", "today's". */
@@ -50,12 +59,12 @@ export const COMMON_BLOCKING_PREFIXES: Pattern[] = [
 export const COMMON_BLOCKING_SUFFIXES: Pattern[] = ["['/–-][\\wа-я]", '[.:]\\d', ' [~〜] \\d'];
 
 export const COMMON_EXCLUSIONS: Pattern[] = [
-  // Quoted text, e-mail addresses, file names, paths, identifiers and hashtags.
+  // Quoted text, e-mail addresses, file names, identifiers, hashtags and non-web URLs.
   '["“„«「『《〈][^"“”»」』》〉]{1,80}["“”»」』》〉]',
   '(?<![\\w.+-])[\\w.+-]+@[a-z][\\w.-]*',
   '(?<![\\w-])[\\w-]+.(pdf|docx?|xlsx?|pptx?|txt|md|csv|png|jpe?g|zip|mp[34]|mov|js|ts|py)',
   '(?<!\\w)(?=\\w*_)\\w+|[#@][a-zа-я]+|#\\d+|://\\S+',
-  // Prices, measures, version numbers and ratios.
+  // Prices, measures and ratios.
   '[$€£¥₩₴₺]\\d+([.,]\\d+)?|\\d+([.,]\\d+)? ([%€$£₴₺]|°[cf]|euros?|eur|usd|kg|km|cm|ml)',
   '24/7|16[:/](9|10)',
 ];

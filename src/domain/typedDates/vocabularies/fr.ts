@@ -44,7 +44,7 @@ export const fr: Vocabulary = {
     morning: 'matin(ée)?',
     noon: 'midi',
     afternoon: 'après-? midi|aprèm',
-    evening: 'soir(ée)?',
+    evening: 'soir(ée)?|fin de journée',
     night: 'nuit',
   },
   times: {
@@ -52,7 +52,8 @@ export const fr: Vocabulary = {
     '{hour} h(eures?)? et quart': { minute: 15 },
     '{hour} h(eures?)? moins (le )?quart': { minutesBefore: 15 },
     '{hour} h(eures?)? moins {minutesBefore}': {},
-    '{hour} h(eures?)? (?=\\d\\d|cinq|dix|quinze|vingt|trente|quarante){minute}': {},
+    '{hour} h(eures?)? (?=\\d\\d(?! (janv|fév|mars|avr|mai\\b|jui|août|sept|oct|nov|déc))|cinq|dix|quinze|vingt|trente|quarante){minute}':
+      {},
   },
   durations: {
     'une demie?-? heure': { minuteCount: 30 },
@@ -80,11 +81,13 @@ export const fr: Vocabulary = {
     '(la )?(semaine pro(chaine)?|prochaine semaine)': { weekOffset: 1 },
     'mois prochain': { monthOffset: 1 },
     "l'an(née)? prochaine?": { yearOffset: 1, position: 'besideFragment' },
-    '(le|{weekday}) (?=\\d){day}(er)?(?![:./]\\d)': { position: 'clauseEnd' },
+    '(le |(?<={weekday} ))(?=\\d){day}(er)?(?![:./]\\d)': { position: 'clauseEnd' },
+    'le (?!\\d)(premier|{day})': { day: 1, position: 'beforeTime' },
     "(dans|d'ici) (environ )?{duration}": {},
     '(à|vers|avant|pour) ({localTime}|{hour} h(eures?)?|{hour}:{minute})': {},
     "({localTime}|{time} h(eures?)?|{time}) (du|de l'|de la) {dayPart}": {},
     [`${IF_NOT_DURATION}({localTime}|{hour} h)`]: {},
+    '(?=1[3-9]|2[0-3]){hour} heures': {},
     '{hour} h(eures?)?': { position: 'afterFragment' },
     '(à|vers|avant|pour) midi': { hour: 12 },
     'midi et demie?': { hour: 12, minute: 30 },
@@ -100,7 +103,8 @@ export const fr: Vocabulary = {
   infixes: ['de|du'],
   clauseStarters: ['avec|chez|à|aux?|en|dans|pour|et|ou'],
   blockingPrefixes: [
-    "chaque|les|un|dernier|depuis( le)?|jusqu'(à|au)|après|de|du|d'|entre|pendant|durant|en|dormir|\\d+ (à|au|ou)",
+    'le(?= \\d+ h)',
+    "chaque|les|un|premier|deuxième|troisième|dernier|depuis( le)?|jusqu'(à|au)|après|de|du|d'|entre|pendant|durant|en|dormir|\\d+ (à|au|ou)",
   ],
   blockingSuffixes: ['dernier|passé|en huit|par (jour|semaine)|de chaque'],
   exclusions: [
@@ -108,6 +112,6 @@ export const fr: Vocabulary = {
     '(regarder|voir|film) vendredi 13|vendredi ou (la|les)|demain (nous appartient|ne meurt)',
     '(sam|mer|jeu)(?!.| \\d)',
     '(rue|avenue|place|boulevard) du \\d+ \\w+|(acheter|prendre) \\d+ mars',
-    "\\d+ h(eures?)? (\\d+ )?(de (?!l'après|la nuit)|d')\\w+|échelle \\d+:\\d+",
+    "(?<!à (?=\\d\\d))\\d+ h(eures?)? (\\d+ )?(de (?!l'après|la nuit)|d')\\w+|échelle \\d+:\\d+",
   ],
 };

@@ -89,10 +89,13 @@ export const it: Vocabulary = {
     '(la )?(prossima settimana|settimana prossima)': { weekOffset: 1 },
     'prossimo mese|mese prossimo': { monthOffset: 1 },
     'prossimo anno|anno prossimo': { yearOffset: 1, position: 'besideFragment' },
-    "(il( giorno)?|l'|{weekday}) (?=\\d){day}(?![:./]\\d)": { position: 'clauseEnd' },
+    "(il (giorno )?|l'|(?<={weekday} ))(?=\\d){day}(?![:./]\\d)": { position: 'clauseEnd' },
+    "(il |l')(?!\\d|una){day}": { position: 'beforeTime' },
     '[tf]ra (circa )?{duration}': {},
     "(alle|all'|(verso|entro|per) (le|l')|prima delle) {time}": { position: 'clauseEdge' },
     '(ore|h) {time}|alle ({localTime}|{hour}[:.,](?=\\d\\d){minute})': {},
+    // A plural noun makes the number a quantity: "alle 3 amiche".
+    'alle {hour}(?! (?![a-z]+[aei]re\\b)[a-z]{3,}[ei]\\b)': {},
     '{time} (di|del|della) {dayPart}': {},
     '(a|entro|verso|per|prima di) mezzogiorno': { hour: 12 },
     mezzogiorno: { hour: 12, position: 'besideFragment' },
@@ -110,13 +113,13 @@ export const it: Vocabulary = {
   infixes: ['di|del|della'],
   clauseStarters: ["con|da|dal(l[a'])?|in|a|al(l[ao'])?|per|e|o|presso|su"],
   blockingPrefixes: [
-    'ogni|i|un|una|scors[ao]|ultim[ao]|dal?|dalle|fino al?|dopo|(?<!prima )(di|del|della|delle)|\\d+ (al|alle|o)',
+    'ogni|i|un|una|scors[ao]|primo|terzo|ultim[ao]|dal?|dalle|fino al?|dopo|(?<!prima )(di|del|della|delle)|\\d+ (al|alle|o)',
   ],
   blockingSuffixes: ['scors[ao]|passat[ao]|di ogni'],
   exclusions: [
     '(giovedì|venerdì|sabato) (santo|nero)|(martedì|giovedì) grasso|mercoledì (delle ceneri|addams)|sabato del villaggio',
-    '(zia|nonna|signora) domenica|domenica (in$|sportiva|delle palme)|(rivista|settimanale) oggi|ancora domani',
+    '(zia|nonna|signora?|sig.) (sabato|domenica)|domenica (in$|sportiva|delle palme)|(rivista|settimanale) oggi|ancora domani',
     '(via|viale|piazza|corso|largo) \\w+ (?=[a-z]*(aio|rzo|ile|gio|gno|lio|sto|bre)\\b)\\w+',
-    '\\d+ (gradi|volte|persone|set di)|(?<![tf]ra )\\d+ ore|scala \\d+:\\d+',
+    '\\d+ (gradi|volte|persone|set di)|(?<!il )\\d (ago|set)|(?<![tf]ra )\\d+ ore(?! \\d)|scala \\d+:\\d+',
   ],
 };

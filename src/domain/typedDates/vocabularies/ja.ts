@@ -2,6 +2,7 @@ import { strict } from 'chrono-node/ja';
 import type { Vocabulary } from '../vocabulary';
 import {
   DAY_AFTER_TOMORROW,
+  MONTH_FIRST_PHRASES,
   THIS_MORNING,
   TODAY,
   TOMORROW,
@@ -40,6 +41,7 @@ export const ja: Vocabulary = {
     '{yearCount} 年': {},
   },
   phrases: {
+    ...MONTH_FIRST_PHRASES,
     '今日|本日|きょう(?![だりみか])': TODAY,
     '今夜|今晩|こんや': TONIGHT,
     今朝: THIS_MORNING,
@@ -59,6 +61,7 @@ export const ja: Vocabulary = {
     来月: { monthOffset: 1 },
     再来月: { monthOffset: 2 },
     来年: { yearOffset: 1, position: 'beforeTime' },
+    '(?!\\d){month}月{day}日': {},
     '(?=\\d){day}日(?=に|まで)': {},
     '(?=\\d){day}日(?![間分目])': { position: 'besideFragment' },
     '{duration}(後|したら|経ったら)|あと {duration}(で|したら)': {},
@@ -77,8 +80,8 @@ export const ja: Vocabulary = {
   blockingPrefixes: ['毎|第\\d?|月|前の'],
   blockingSuffixes: ['の(?![みむり])|以[降来]|ごと|付'],
   exclusions: [
-    '一時(停止|的|帰国|保[存育管]|預|金|払|中断|期|利用|所得|解|休)|[\\d一]日に?[\\d一二三]+[回度錠本]|3時のおやつ|\\d時限',
+    '(?<![十前後夜昼]|日の?)一時(?![にか半ま頃ご\\d\\s二三四五十]|$)|[\\d一]日に?[\\d一二三]+[回度錠本]|3時のおやつ|\\d時限',
     '明日[香菜美葉花]|今日[子中]さん|今日子|日曜(大工|劇場|美術館)|金曜ロード|水曜どうでしょう|月曜から夜ふかし',
-    '[朝昼晩夜](ご[は飯]|御飯|[食飯礼刊顔寝勤景行間])|朝日|昼休み',
+    '(?<!今)[朝昼晩夜](ご[は飯]|御飯|飯|食(?!べ))|朝[礼刊]|朝日(?![記本])|昼寝|昼休み|(?<!今)夜[勤景]',
   ],
 };

@@ -1,6 +1,6 @@
 import { strict } from 'chrono-node/ko';
 import type { Vocabulary } from '../vocabulary';
-import { DAY_AFTER_TOMORROW, TODAY, TOMORROW, UNSUPPORTED } from './common';
+import { DAY_AFTER_TOMORROW, MONTH_FIRST_PHRASES, TODAY, TOMORROW, UNSUPPORTED } from './common';
 
 export const ko: Vocabulary = {
   locale: strict,
@@ -8,7 +8,7 @@ export const ko: Vocabulary = {
   numbers: {
     1: '한',
     2: '두',
-    3: '세',
+    3: '세|삼',
     4: '네',
     5: '다섯|오',
     6: '여섯',
@@ -63,6 +63,7 @@ export const ko: Vocabulary = {
     '{yearCount} 년': {},
   },
   phrases: {
+    ...MONTH_FIRST_PHRASES,
     // A part of the day is often typed without the space before it.
     '(오늘|금일){dayPart}?': TODAY,
     '(내일|낼(?= (\\d|아침|오전|점심|오후|저녁|밤))|^낼){dayPart}?': TOMORROW,
@@ -94,6 +95,7 @@ export const ko: Vocabulary = {
   blockingPrefixes: ['매|지난|저번|(첫|둘|셋|넷)째 주?|마지막 주?|\\d+월'],
   blockingSuffixes: ['마다|이후|방향'],
   exclusions: [
+    '(?<=[시분반]에? )(아침|점심|저녁)|24시(?![에까])',
     '(?<!(오늘|내일|모레|요일) )(아침|점심|저녁) (식사|약속|메뉴)|(아침|점심|저녁)(?= 먹)',
     '\\d+박 \\d+일|\\d일에? \\d+(회|번|알|정)|13일의 금요일|(검은|블랙) [월금]요일|오늘 뭐 먹지',
   ],

@@ -1,3 +1,4 @@
+import { strict } from 'chrono-node/pt';
 import type { Vocabulary } from '../vocabulary';
 import {
   DAY_AFTER_TOMORROW,
@@ -10,21 +11,7 @@ import {
 } from './common';
 
 export const pt: Vocabulary = {
-  // The Portuguese locale of chrono-node misses "marco" without its cedilla, and "primeiro".
-  months: [
-    'jan(eiro)?',
-    'fev(ereiro)?',
-    'mar(ço)?',
-    'abr(il)?',
-    'maio?',
-    'jun(ho)?',
-    'jul(ho)?',
-    'ago(sto)?',
-    'set(embro)?',
-    'out(ubro)?',
-    'nov(embro)?',
-    'dez(embro)?',
-  ],
+  locale: strict,
   numbers: {
     1: 'uma?',
     2: 'dois|duas',
@@ -95,11 +82,13 @@ export const pt: Vocabulary = {
     'próxima semana|semana que vem|para a semana$': { weekOffset: 1 },
     'próximo mês|mês que vem': { monthOffset: 1 },
     'próximo ano|ano que vem': { yearOffset: 1, position: 'besideFragment' },
-    '({day}[º°o]?|primeiro) (de )?{monthName}(( de)? {year})?': { day: 1 },
+    // The locale knows this month only with its cedilla, which normalization removes.
+    '({day}[º°o]?|primeiro) (de )?março(( de)? {year})?': { day: 1, month: 3 },
+    'primeiro(?= de)': { day: 1, position: 'besideFragment' },
     'dia (?=\\d){day}[º°]?(/{month}(/{year})?)?': { position: 'clauseEdge' },
     '(em|daqui( a)?|dentro de) (uns |umas )?{duration}': {},
     '(às?|(até|para) [àa]s|pelas|(por volta|antes) das) {time}': { position: 'clauseEdge' },
-    '(às?|pelas) {time} (horas?|hr?s?)|às? {localTime}': {},
+    '(às?|pelas) {time} (horas?|hr?s?)|às? {localTime}|às (?=\\d){hour}(?! [a-z]{2,}s\\b)': {},
     '{time}( horas?| h)? da {dayPart}': {},
     [`${IF_NOT_DURATION}({hour}h{minute}(min)?|{time} hr?s?)`]: {},
     '{time} hr?s?': { position: 'afterFragment' },
@@ -110,19 +99,23 @@ export const pt: Vocabulary = {
     '(cada|tod[oa]s?( [oa]s)?) (dia|semana|mese?|ano|{dayPart}|{duration})s?': UNSUPPORTED,
     '{weekday}s|diariamente|fi(m|ns|nal)[\\s-]de[\\s-]semana': UNSUPPORTED,
   },
-  prefixes: ['n[oa]|em|dia|ao|às|pelas|pr[ao]|(para|até)( [oa]s?)?|(antes|por volta) d[aeo]s?'],
+  prefixes: [
+    'n[oa]|em|dia|ao|às|à(?= (\\d|uma))|pelas|pr[ao]|(para|até)( [oa]s?)?|(antes|por volta) d[aeo]s?',
+  ],
   suffixes: ['em ponto|sem falta'],
   infixes: ['d[aeo]'],
-  clauseStarters: ['com|em|n[oa]s?|para|pr[ao]|por|e|ou|sem|sobre|antes|depois'],
+  clauseStarters: [
+    '[oa]s?|[a-z]+[aei]r|com|em|n[oa]s?|para|pr[ao]|por|e|ou|sem|sobre|antes|depois',
+  ],
   blockingPrefixes: [
-    'cada|tod[oa]s?( [oa]s)?|últim[oa]|passad[oa]|desde|uma?|pela|(?<!(antes|volta) )d[aeo]s?|(?<!(até|para) )[ao](?= (seg|ter|qu|sex))|\\d+ (às?|ou)',
+    'cada|tod[oa]s?( [oa]s)?|(primeir|últim)[oa](?= (seg|ter|qu|sex|sáb|dom))|passad[oa]|desde|uma?|pela|(?<!(antes|volta) )d[aeo]s?|(?<!(até|para) )[ao](?= (seg|ter|qu|sex))|\\d+ (às?|ou)',
   ],
   blockingSuffixes: ['passad[oa]|de cada|por dia'],
   exclusions: [
     '(segunda|terça|quarta|quinta|sexta) (via|dose|parte|parcela|opinião|mão|vez|fase|série|temporada|edição|guerra|chamada|chance|etapa|avenida|sinfonia|d[ao] (?!semana|próxima)\\w+)',
-    'sexta(-? feira)? (santa|13)|quarta(-? feira)? de cinzas|domingo (de (páscoa|ramos)|espetacular|legal)|jornal hoje|hoje em dia|(o|do) amanhã',
-    '(rua|avenida|av.?|praça|ponte|largo|na) \\w+ de [a-z]+',
-    '\\d+ (graus|vezes|reais|pessoas)|\\d+ (h|horas?) de (?!hoje|amanhã|seg|ter|qu|sex|sáb|dom)\\w+|escala \\d+:\\d+',
-    '(por|durante|dormir|trabalhar) \\d+ h',
+    'sexta(-? feira)? (santa|13(?!:))|quarta(-? feira)? de cinzas|domingo (de (páscoa|ramos)|espetacular|legal)|jornal hoje|hoje em dia|(o|do) amanhã',
+    '(rua|avenida|av.?|praça|ponte|largo|na) \\d+ de [a-z]+',
+    '\\d+ (graus|vezes|reais|pessoas)|\\d+ (h|horas?) de (?!hoje|a?manhã|seg|ter|qu|sex|sáb|dom)\\w+|escala \\d+:\\d+',
+    '(por|durante|dormir|trabalhar|jejum) \\d+ h|de \\d+ em \\d+|(?<!dia )\\d (set|dez|mar)',
   ],
 };
