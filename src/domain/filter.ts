@@ -1,11 +1,10 @@
 import type { Reminder } from './reminder';
 
 const NON_ASCII_PATTERN = /[^\0-\x7f]/;
-/**
- * Latin, Greek and Cyrillic accents and Arabic vowel marks. Kana voicing marks and the marks of
- * Ukrainian й and ї are not accents: they make other letters.
- */
-const ACCENT_PATTERN = /[\u0300-\u036f\u064b-\u065f\u0670\u0640](?<![иИ]\u0306|[іІ]\u0308)/g;
+/** Latin, Greek and Cyrillic accents and Arabic vowel marks. Kana voicing marks are not accents. */
+const ACCENTS = '\\u0300-\\u036f\\u064b-\\u065f\\u0670\\u0640';
+/** Ukrainian й and ї, decomposed. They are letters of their own, so they keep their marks. */
+const MARKED_LETTERS = 'и\\u0306|і\\u0308';
 const FOLDED_CHARACTERS: Record<string, string> = {
   // Letters that Unicode does not decompose.
   ı: 'i',
@@ -28,7 +27,10 @@ const FOLDED_CHARACTERS: Record<string, string> = {
   '”': '"',
   '„': '"',
 };
-const FOLDED_CHARACTER_PATTERN = new RegExp(`[${Object.keys(FOLDED_CHARACTERS).join('')}]`, 'g');
+const ACCENT_OR_FOLDED_PATTERN = new RegExp(
+  `[${ACCENTS}${Object.keys(FOLDED_CHARACTERS).join('')}](?<!${MARKED_LETTERS})`,
+  'g',
+);
 const HIRAGANA_PATTERN = /[ぁ-ゖ]/g;
 const KATAKANA_OFFSET = 0x60;
 
@@ -37,10 +39,9 @@ export function normalizeText(text: string): string {
   if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
-    .replace(ACCENT_PATTERN, '')
-    .normalize('NFC')
     .toLowerCase()
-    .replace(FOLDED_CHARACTER_PATTERN, (character) => FOLDED_CHARACTERS[character] ?? character);
+    .replace(ACCENT_OR_FOLDED_PATTERN, (character) => FOLDED_CHARACTERS[character] ?? '')
+    .normalize('NFC');
 }
 
 const normalizedTexts = new WeakMap<Reminder, string>();
