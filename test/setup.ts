@@ -1,3 +1,5 @@
+import { setImmediate as waitForEventLoop } from 'node:timers/promises';
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -10,6 +12,8 @@ beforeEach(() => {
   jest.useFakeTimers({ now: DEFAULT_NOW });
 });
 
-afterEach(() => {
+afterEach(async () => {
+  // A launch that outlived the fake timers would poll on real ones, and Jest would never exit.
+  await waitForEventLoop();
   jest.clearAllTimers();
 });
