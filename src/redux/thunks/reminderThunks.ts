@@ -72,10 +72,10 @@ function applyWithUndo(
 
 export function deleteReminder(id: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { reminderAccess, platform }) => {
-    platform.haptics.playTick();
     if (getState().editor.form.reminderId === id) dispatch(editorClosed());
     const reminder = reminderAccess.findReminder(id);
     if (!reminder || reminder.deleted) return;
+    platform.haptics.playTick();
     const { nowMs } = dispatch(refreshClock());
     await dispatch(applyWithUndo('deleted', [reminder], () => createTombstone(reminder, nowMs)));
   };

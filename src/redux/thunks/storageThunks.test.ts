@@ -2,13 +2,14 @@ import { buildDraft } from '../../../test/buildDraft';
 import { buildReminder } from '../../../test/buildReminder';
 import {
   createTestApp,
+  launchTestApp,
   readStoredRecords,
   readStoredReminders,
   restartTestApp,
 } from '../../../test/createTestApp';
 import { FakeStorage } from '../../../test/fakes/FakeStorage';
 import { addReminder, deleteReminder, setReminderDone } from './reminderThunks';
-import { retryFailedWrite } from './storageThunks';
+import { ensureStorageLoaded, retryFailedWrite } from './storageThunks';
 
 const CORRUPT_VALUES = ['{"reminder":{"id"', 'null', '{"reminder":{"id":7}}'];
 
@@ -19,6 +20,14 @@ it('loads a saved reminder after a restart', async () => {
   const { store } = await restartTestApp(app);
 
   expect(store.getState().reminders.open).toMatchObject([{ text: 'Parcel' }]);
+});
+
+it('joins a load that is in progress', async () => {
+  const { store } = launchTestApp({ reminders: [buildReminder()] });
+
+  await store.dispatch(ensureStorageLoaded());
+
+  expect(store.getState().reminders.open).toHaveLength(1);
 });
 
 it('writes the format version on first launch', async () => {
