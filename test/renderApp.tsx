@@ -1,7 +1,7 @@
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { App } from '../src/App';
-import { createTestApp } from './createTestApp';
+import { createTestApp, restartTestApp } from './createTestApp';
 import type { TestApp, TestAppOptions } from './createTestApp';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 
@@ -18,11 +18,13 @@ export async function setWindowWidth(width: number) {
 }
 
 /** Mounts the real App on an app that is already running. */
-export async function mountApp(app: TestApp, windowWidth = PHONE_WIDTH) {
+export async function mountApp(
+  app: TestApp,
+  windowWidth = PHONE_WIDTH,
+  DateTimePicker = FakeDateTimePicker,
+) {
   await setWindowWidth(windowWidth);
-  render(
-    <App store={app.store} services={{ ...app.services, DateTimePicker: FakeDateTimePicker }} />,
-  );
+  render(<App store={app.store} services={{ ...app.services, DateTimePicker }} />);
   await advanceTime(0);
   return app;
 }
@@ -32,5 +34,11 @@ export async function renderApp({
   windowWidth,
   ...options
 }: TestAppOptions & { windowWidth?: number } = {}) {
-  return mountApp(await createTestApp(options), windowWidth);
+  return mountApp(await createTestApp(options), windowWidth, options.DateTimePicker);
+}
+
+/** Kills the mounted `app`, then launches and mounts it again. */
+export async function restartApp(app: TestApp, options: TestAppOptions = {}) {
+  screen.unmount();
+  return mountApp(await restartTestApp(app, options));
 }
