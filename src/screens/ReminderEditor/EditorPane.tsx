@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useKeyCommands } from '../../hooks/useKeyCommands';
+import { editorCloseRequested } from '../../redux/slices/editorSlice';
 import { openNewReminder } from '../../redux/thunks/editorThunks';
 import { EditorForm } from './components/EditorForm';
 
@@ -15,6 +17,14 @@ export function EditorPane() {
   const dispatch = useAppDispatch();
   const isOpen = useAppSelector((state) => state.editor.isOpen);
   const formKey = useAppSelector((state) => state.editor.formKey);
+
+  // The pane is not a route, so Android's Back would otherwise leave the app.
+  useKeyCommands((command) => {
+    if (command !== 'dismiss' || !isOpen) return false;
+    dispatch(editorCloseRequested());
+    return true;
+  });
+
   return (
     <View style={{ flex: 1, paddingTop: insets.top }}>
       {isOpen ? (
