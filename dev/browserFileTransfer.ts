@@ -1,5 +1,9 @@
 import type { FileTransfer } from '../src/platform/FileTransfer';
 
+async function decodeUtf8(file: File): Promise<string> {
+  return new TextDecoder('utf-8', { fatal: true }).decode(await file.arrayBuffer());
+}
+
 /** Exports as a download and imports through a file input. */
 export const browserFileTransfer: FileTransfer = {
   exportFile(fileName, contents) {
@@ -18,7 +22,7 @@ export const browserFileTransfer: FileTransfer = {
       input.oncancel = () => resolve(null);
       input.onchange = () => {
         const file = input.files?.[0];
-        resolve(file ? { sizeBytes: file.size, readText: () => file.text() } : null);
+        resolve(file ? { sizeBytes: file.size, readText: () => decodeUtf8(file) } : null);
       };
       input.click();
     });

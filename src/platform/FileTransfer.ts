@@ -1,7 +1,7 @@
 export interface PickedFile {
   /** Known before the contents are read, so that an oversized file is refused at once. */
   sizeBytes: number;
-  /** Decodes the file as UTF-8. */
+  /** Rejects when the file is not valid UTF-8. */
   readText(): Promise<string>;
 }
 

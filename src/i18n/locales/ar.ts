@@ -132,10 +132,6 @@ export const ar: Translation<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> 
     writeReminder: 'كتابة تذكير جديد',
   },
   picker: {
-    previousMonth: 'الشهر السابق',
-    nextMonth: 'الشهر التالي',
-    month: 'الشهر',
-    year: 'السنة',
     hour: 'الساعة',
     minute: 'الدقيقة',
     dayPeriod: 'صباحًا أو مساءً',
@@ -238,7 +234,7 @@ export const ar: Translation<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> 
     unreadableTitle: 'تعذّر فتح هذا الملف',
     rejection: {
       invalidJson: 'ليس ملف JSON كاملًا وصالحًا.',
-      invalidEncoding: 'لم يتم حفظه بترميز UTF-8.',
+      invalidEncoding: 'تعذّرت قراءته كنص بترميز UTF-8.',
       wrongFormat: 'لم يتم تصديره من Jotbell.',
       wrongVersion: 'لا يستطيع التطبيق قراءة هذا الإصدار من الملف.',
       tooLarge: 'حجمه أكبر من {{megabytes}} ميغابايت.',

@@ -112,10 +112,6 @@ export const de: Translation<'one' | 'other'> = {
     writeReminder: 'Erinnerung erstellen',
   },
   picker: {
-    previousMonth: 'Vorheriger Monat',
-    nextMonth: 'Nächster Monat',
-    month: 'Monat',
-    year: 'Jahr',
     hour: 'Stunde',
     minute: 'Minute',
     dayPeriod: 'Vormittag oder Nachmittag',
@@ -206,7 +202,7 @@ export const de: Translation<'one' | 'other'> = {
     unreadableTitle: 'Diese Datei konnte nicht geöffnet werden',
     rejection: {
       invalidJson: 'Sie enthält kein vollständiges, gültiges JSON.',
-      invalidEncoding: 'Sie wurde nicht als UTF-8 gesichert.',
+      invalidEncoding: 'Sie ließ sich nicht als UTF-8-Text lesen.',
       wrongFormat: 'Sie wurde nicht aus Jotbell exportiert.',
       wrongVersion: 'Die App kann diese Dateiversion nicht lesen.',
       tooLarge: 'Sie ist größer als {{megabytes}} MB.',

@@ -110,12 +110,8 @@ export const en = {
     nothingSelectedMessage: 'Choose one from the list to edit it.',
     writeReminder: 'Write a new one',
   },
-  /** The calendar and time field of the menu bar app. */
+  /** The time field of the menu bar app. */
   picker: {
-    previousMonth: 'Previous month',
-    nextMonth: 'Next month',
-    month: 'Month',
-    year: 'Year',
     hour: 'Hour',
     minute: 'Minute',
     dayPeriod: 'AM or PM',
@@ -205,7 +201,7 @@ export const en = {
     unreadableTitle: 'This file couldn’t be opened',
     rejection: {
       invalidJson: 'It isn’t complete, valid JSON.',
-      invalidEncoding: 'It isn’t saved as UTF-8.',
+      invalidEncoding: 'It couldn’t be read as UTF-8 text.',
       wrongFormat: 'It wasn’t exported from Jotbell.',
       wrongVersion: 'Its version isn’t one that this app can read.',
       tooLarge: 'It is larger than {{megabytes}} MB.',

@@ -117,10 +117,6 @@ export const es: Translation<'one' | 'many' | 'other'> = {
     writeReminder: 'Escribir uno nuevo',
   },
   picker: {
-    previousMonth: 'Mes anterior',
-    nextMonth: 'Mes siguiente',
-    month: 'Mes',
-    year: 'Año',
     hour: 'Hora',
     minute: 'Minuto',
     dayPeriod: 'a.m. o p.m.',
@@ -214,7 +210,7 @@ export const es: Translation<'one' | 'many' | 'other'> = {
     unreadableTitle: 'No se pudo abrir el archivo',
     rejection: {
       invalidJson: 'No es un JSON completo y válido.',
-      invalidEncoding: 'No está guardado como UTF-8.',
+      invalidEncoding: 'No se pudo leer como texto UTF-8.',
       wrongFormat: 'No se exportó desde Jotbell.',
       wrongVersion: 'La app no puede leer esta versión del archivo.',
       tooLarge: 'Ocupa más de {{megabytes}} MB.',

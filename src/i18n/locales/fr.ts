@@ -118,10 +118,6 @@ export const fr: Translation<'one' | 'many' | 'other'> = {
     writeReminder: 'Créer un rappel',
   },
   picker: {
-    previousMonth: 'Mois précédent',
-    nextMonth: 'Mois suivant',
-    month: 'Mois',
-    year: 'Année',
     hour: 'Heures',
     minute: 'Minutes',
     dayPeriod: 'Matin ou après-midi',
@@ -215,7 +211,7 @@ export const fr: Translation<'one' | 'many' | 'other'> = {
     unreadableTitle: 'Impossible d’ouvrir ce fichier',
     rejection: {
       invalidJson: 'Son contenu JSON est incomplet ou non valide.',
-      invalidEncoding: 'Il n’est pas encodé en UTF-8.',
+      invalidEncoding: 'Impossible de le lire comme texte UTF-8.',
       wrongFormat: 'Il n’a pas été exporté depuis Jotbell.',
       wrongVersion: 'L’app ne peut pas lire cette version du fichier.',
       tooLarge: 'Il dépasse {{megabytes}} Mo.',

@@ -119,10 +119,6 @@ export const it: Translation<'one' | 'many' | 'other'> = {
     writeReminder: 'Scrivine uno nuovo',
   },
   picker: {
-    previousMonth: 'Mese precedente',
-    nextMonth: 'Mese successivo',
-    month: 'Mese',
-    year: 'Anno',
     hour: 'Ore',
     minute: 'Minuti',
     dayPeriod: 'Mattina o pomeriggio',
@@ -216,7 +212,7 @@ export const it: Translation<'one' | 'many' | 'other'> = {
     unreadableTitle: 'Impossibile aprire il file',
     rejection: {
       invalidJson: 'Non è un JSON completo e valido.',
-      invalidEncoding: 'Non è salvato in UTF-8.',
+      invalidEncoding: 'Impossibile leggerlo come testo UTF-8.',
       wrongFormat: 'Non è stato esportato da Jotbell.',
       wrongVersion: 'L’app non può leggere questa versione del file.',
       tooLarge: 'Supera i {{megabytes}} MB.',

@@ -108,10 +108,6 @@ export const ja: Translation<'other'> = {
     writeReminder: '新規作成',
   },
   picker: {
-    previousMonth: '前の月',
-    nextMonth: '次の月',
-    month: '月',
-    year: '年',
     hour: '時',
     minute: '分',
     dayPeriod: '午前または午後',
@@ -204,7 +200,7 @@ export const ja: Translation<'other'> = {
     unreadableTitle: 'ファイルを開けません',
     rejection: {
       invalidJson: 'JSONが不完全か、形式が正しくありません。',
-      invalidEncoding: 'UTF-8で保存されていません。',
+      invalidEncoding: 'UTF-8のテキストとして読み込めませんでした。',
       wrongFormat: 'Jotbellから書き出されたものではありません。',
       wrongVersion: 'このアプリでは読み込めないバージョンです。',
       tooLarge: 'サイズが{{megabytes}} MBを超えています。',

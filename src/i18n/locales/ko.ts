@@ -108,10 +108,6 @@ export const ko: Translation<'other'> = {
     writeReminder: '새로 작성',
   },
   picker: {
-    previousMonth: '이전 달',
-    nextMonth: '다음 달',
-    month: '월',
-    year: '연도',
     hour: '시',
     minute: '분',
     dayPeriod: '오전 또는 오후',
@@ -198,7 +194,7 @@ export const ko: Translation<'other'> = {
     unreadableTitle: '파일을 열 수 없음',
     rejection: {
       invalidJson: 'JSON이 불완전하거나 올바르지 않습니다.',
-      invalidEncoding: 'UTF-8로 저장된 파일이 아닙니다.',
+      invalidEncoding: 'UTF-8 텍스트로 읽을 수 없습니다.',
       wrongFormat: 'Jotbell에서 내보낸 파일이 아닙니다.',
       wrongVersion: '이 앱에서 읽을 수 없는 버전입니다.',
       tooLarge: '크기가 {{megabytes}}MB를 초과합니다.',

@@ -118,10 +118,6 @@ export const pt: Translation<'one' | 'many' | 'other'> = {
     writeReminder: 'Criar lembrete',
   },
   picker: {
-    previousMonth: 'Mês anterior',
-    nextMonth: 'Mês seguinte',
-    month: 'Mês',
-    year: 'Ano',
     hour: 'Hora',
     minute: 'Minuto',
     dayPeriod: 'AM ou PM',
@@ -215,7 +211,7 @@ export const pt: Translation<'one' | 'many' | 'other'> = {
     unreadableTitle: 'Não foi possível abrir o arquivo',
     rejection: {
       invalidJson: 'Não é um JSON completo e válido.',
-      invalidEncoding: 'Não está codificado em UTF-8.',
+      invalidEncoding: 'Não foi possível lê-lo como texto UTF-8.',
       wrongFormat: 'Não foi exportado pelo Jotbell.',
       wrongVersion: 'O Jotbell não consegue ler esta versão do arquivo.',
       tooLarge: 'Tem mais de {{megabytes}} MB.',

@@ -115,10 +115,6 @@ export const tr: Translation<'one' | 'other'> = {
     writeReminder: 'Anımsatıcı oluştur',
   },
   picker: {
-    previousMonth: 'Önceki ay',
-    nextMonth: 'Sonraki ay',
-    month: 'Ay',
-    year: 'Yıl',
     hour: 'Saat',
     minute: 'Dakika',
     dayPeriod: 'Öğleden önce veya sonra',
@@ -209,7 +205,7 @@ export const tr: Translation<'one' | 'other'> = {
     unreadableTitle: 'Bu dosya açılamadı',
     rejection: {
       invalidJson: 'Eksiksiz ve geçerli bir JSON değil.',
-      invalidEncoding: 'UTF-8 olarak kaydedilmemiş.',
+      invalidEncoding: 'UTF-8 metni olarak okunamadı.',
       wrongFormat: 'Jotbell’den dışa aktarılmamış.',
       wrongVersion: 'Uygulama bu dosya sürümünü okuyamıyor.',
       tooLarge: '{{megabytes}} MB sınırını aşıyor.',

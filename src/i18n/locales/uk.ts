@@ -127,10 +127,6 @@ export const uk: Translation<'one' | 'few' | 'many' | 'other'> = {
     writeReminder: 'Створити нове',
   },
   picker: {
-    previousMonth: 'Попередній місяць',
-    nextMonth: 'Наступний місяць',
-    month: 'Місяць',
-    year: 'Рік',
     hour: 'Година',
     minute: 'Хвилина',
     dayPeriod: 'До чи після полудня',
@@ -233,7 +229,7 @@ export const uk: Translation<'one' | 'few' | 'many' | 'other'> = {
     unreadableTitle: 'Не вдалося відкрити файл',
     rejection: {
       invalidJson: 'JSON у ньому неповний або містить помилки.',
-      invalidEncoding: 'Його збережено не в кодуванні UTF-8.',
+      invalidEncoding: 'Його не вдалося прочитати як текст UTF-8.',
       wrongFormat: 'Його експортовано не з Jotbell.',
       wrongVersion: 'Програма не підтримує цю версію файлу.',
       tooLarge: 'Його розмір перевищує {{megabytes}} МБ.',

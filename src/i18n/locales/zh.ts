@@ -106,10 +106,6 @@ export const zh: Translation<'other'> = {
     writeReminder: '新建提醒事项',
   },
   picker: {
-    previousMonth: '上个月',
-    nextMonth: '下个月',
-    month: '月份',
-    year: '年份',
     hour: '小时',
     minute: '分钟',
     dayPeriod: '上午或下午',
@@ -196,7 +192,7 @@ export const zh: Translation<'other'> = {
     unreadableTitle: '无法打开此文件',
     rejection: {
       invalidJson: '文件不是完整、有效的 JSON。',
-      invalidEncoding: '文件未使用 UTF-8 编码。',
+      invalidEncoding: '无法作为 UTF-8 文本读取。',
       wrongFormat: '文件不是从 Jotbell 导出的。',
       wrongVersion: '此 App 无法读取该版本的文件。',
       tooLarge: '文件大于 {{megabytes}} MB。',
