@@ -1,8 +1,8 @@
 /** Renders every committed icon PNG from assets/icon/. Run `npx tsx scripts/renderIcons.ts`. */
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { chromium, type Page } from '@playwright/test';
 import { LAUNCH_SCREEN } from '../src/theme/launchScreen';
+import { findChromium } from './findChromium';
 
 interface IconImage {
   sourcePath: string;
@@ -58,8 +58,7 @@ async function renderImage(page: Page, image: IconImage): Promise<void> {
 }
 
 async function renderIcons(): Promise<void> {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     for (const image of IMAGES) {

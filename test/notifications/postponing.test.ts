@@ -71,6 +71,19 @@ describe('Snooze', () => {
     expect(scheduler.getScheduledTimes()).toEqual(['2027-01-08T06:15']);
   });
 
+  it('is scheduled again when the zone changes, because iOS would keep its wall-clock time', async () => {
+    const { scheduler, timeProvider, lifecycle } = await createSnoozedApp();
+    const scheduleSpy = jest.spyOn(scheduler, 'schedule');
+    timeProvider.timeZone = 'America/New_York';
+
+    lifecycle.setActive(true);
+    await flushPromises();
+
+    expect(scheduleSpy.mock.calls).toMatchObject([
+      [{ alertTimeMs: Date.parse('2027-01-08T11:15Z') }],
+    ]);
+  });
+
   it.each([
     [{ dueDate: '2027-01-10' }, '2027-01-10T11:00'],
     [{ dueTime: '18:00' }, '2027-01-08T18:00'],

@@ -24,3 +24,12 @@ it('leaves the system appearance alone until the stored settings are loaded', ()
 
   expect(systemAppearance).toMatchObject({ colorScheme: null, language: null });
 });
+
+it('applies the color scheme again when the app enters the foreground', async () => {
+  const { systemAppearance, lifecycle } = await createTestApp({ settings: { theme: 'dark' } });
+  systemAppearance.colorScheme = null;
+
+  lifecycle.setActive(true);
+
+  expect(systemAppearance.colorScheme).toBe('dark');
+});

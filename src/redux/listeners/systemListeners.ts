@@ -33,7 +33,8 @@ function readSystemPreferences({ dispatch, services: { platform } }: ListenerCon
   dispatch(settingsChanged({ theme, clock: systemPreferences.getClockFormat() }));
 }
 
-function startAppearanceUpdates({ startListening, services: { platform } }: ListenerContext) {
+function startAppearanceUpdates({ startListening, getState, services }: ListenerContext) {
+  const { systemAppearance, lifecycle } = services.platform;
   const applyOnChange = <Value>(
     select: (state: RootState) => Value,
     apply: (value: Value) => void,
@@ -47,9 +48,15 @@ function startAppearanceUpdates({ startListening, services: { platform } }: List
 
   applyOnChange(
     (state) => state.settings.theme,
-    (theme) => platform.systemAppearance.setColorScheme(theme),
+    (theme) => systemAppearance.setColorScheme(theme),
   );
-  applyOnChange(selectLanguage, (language) => platform.systemAppearance.setLanguage(language));
+  applyOnChange(selectLanguage, (language) => systemAppearance.setLanguage(language));
+
+  // iOS applies the scheme only to existing windows, and a background launch has none.
+  lifecycle.onChange((isActive) => {
+    const state = getState();
+    if (isActive && selectIsLoaded(state)) systemAppearance.setColorScheme(state.settings.theme);
+  });
 }
 
 /** Keeps the store in step with the device's clock and language, and the system with the theme. */

@@ -31,6 +31,7 @@ export class NotificationReconciler {
   private isPermissionStale = true;
   private labelLanguage: Language | null = null;
   private mustRescheduleAll: boolean;
+  private timeZone: string;
   private registry: NotificationRegistry | undefined;
   private factory: NotificationFactory | undefined;
 
@@ -41,6 +42,7 @@ export class NotificationReconciler {
 
   constructor(private readonly dependencies: Dependencies) {
     this.mustRescheduleAll = dependencies.scheduler.requiresRescheduleOnLaunch;
+    this.timeZone = dependencies.timeProvider.getTimeZone();
   }
 
   /** Also reads the permission again, which the user can change in the system's settings. */
@@ -60,6 +62,7 @@ export class NotificationReconciler {
 
     // Read after `pending`, so that a notification delivered in between is not scheduled again.
     const nowMs = timeProvider.getNowMs();
+    this.refreshTimeZone();
     const expected = this.getExpectedNotifications(nowMs);
     const { stale, missing } = diffNotifications({
       expected,
@@ -78,9 +81,8 @@ export class NotificationReconciler {
 
   private getExpectedNotifications(nowMs: number): ReminderNotification[] {
     if (this.permission !== 'granted' && this.permission !== 'inexact') return [];
-    const { timeProvider, reminderAccess } = this.dependencies;
-    const clock = createClock(nowMs, timeProvider.getTimeZone());
-    const open = reminderAccess.getOpenReminders();
+    const clock = createClock(nowMs, this.timeZone);
+    const open = this.dependencies.reminderAccess.getOpenReminders();
     const alerts = getEarliestAlerts(open, clock, nowMs, MAX_SCHEDULED_COUNT);
     const factory = this.getFactory();
     return alerts.map((alert) => factory.createNotification(alert));
@@ -128,6 +130,13 @@ export class NotificationReconciler {
       onPermissionChange(permission);
     });
     if (!isRead) this.isPermissionStale = true;
+  }
+
+  private refreshTimeZone() {
+    const timeZone = this.dependencies.timeProvider.getTimeZone();
+    // iOS keeps the wall-clock time of a trigger, which moves a snooze off its instant.
+    if (timeZone !== this.timeZone) this.mustRescheduleAll = true;
+    this.timeZone = timeZone;
   }
 
   private async refreshLabels() {
