@@ -1,7 +1,8 @@
 import type { IsoDate, Timestamp, WallClock } from './calendar';
+import { compareNullLast } from './ordering';
 import { getCompletionTimestamp } from './reminder';
 import type { Reminder, Schedule } from './reminder';
-import { compareStrings, findPartitionIndex } from './sortedArray';
+import { findPartitionIndex } from './sortedArray';
 import { getStartOfDay, toWallClock } from './timeZone';
 
 export type SectionHeading =
@@ -47,31 +48,38 @@ interface GroupingInput {
   today: IsoDate;
 }
 
+/** Splits `reminders`, in `compareBySchedule` order, at each change of `dueDate`. */
+function splitByDueDate(reminders: readonly Reminder[]): Map<IsoDate | null, Reminder[]> {
+  const remindersByDate = new Map<IsoDate | null, Reminder[]>();
+  let startIndex = 0;
+  for (let first = reminders[0]; first; first = reminders[startIndex]) {
+    const { dueDate } = first;
+    let endIndex = dueDate === null ? reminders.length : startIndex + 1;
+    while (reminders[endIndex]?.dueDate === dueDate) endIndex += 1;
+    remindersByDate.set(dueDate, reminders.slice(startIndex, endIndex));
+    startIndex = endIndex;
+  }
+  return remindersByDate;
+}
+
 /** Returns the non-empty sections of the list, in display order. */
 export function groupByDueDate(input: GroupingInput): Section[] {
   const { open, overdueCount, completedToday, today } = input;
-  const remindersByDate = new Map<IsoDate, Reminder[]>();
-  const undated: Reminder[] = [];
-
-  for (const reminder of open.slice(overdueCount).concat(completedToday)) {
-    if (reminder.dueDate === null) {
-      undated.push(reminder);
-      continue;
-    }
-    const date = reminder.done && reminder.dueDate < today ? today : reminder.dueDate;
+  const remindersByDate = splitByDueDate(open.slice(overdueCount));
+  for (const reminder of completedToday) {
+    const date = reminder.dueDate !== null && reminder.dueDate < today ? today : reminder.dueDate;
     const reminders = remindersByDate.get(date);
     if (reminders) reminders.push(reminder);
     else remindersByDate.set(date, [reminder]);
   }
 
-  const sections: Section[] = [
-    { heading: { kind: 'overdue' }, reminders: open.slice(0, overdueCount) },
-    ...Array.from(remindersByDate)
-      .sort(([firstDate], [secondDate]) => compareStrings(firstDate, secondDate))
-      .map(([date, reminders]): Section => ({ heading: { kind: 'date', date }, reminders })),
-    { heading: { kind: 'noDate' }, reminders: undated },
-  ];
-  return sections.filter(({ reminders }) => reminders.length > 0);
+  const dates = Array.from(remindersByDate.keys()).sort(compareNullLast);
+  const sections = dates.map((date): Section => ({
+    heading: date === null ? { kind: 'noDate' } : { kind: 'date', date },
+    reminders: remindersByDate.get(date) ?? [],
+  }));
+  if (overdueCount === 0) return sections;
+  return [{ heading: { kind: 'overdue' }, reminders: open.slice(0, overdueCount) }, ...sections];
 }
 
 /** Splits `completed`, in `compareByCompletion` order, into one section for each local day. */

@@ -3,7 +3,7 @@ import type { Reminder } from './reminder';
 import { compareStrings } from './sortedArray';
 
 /** Compares two different values. `null` is last. */
-function compareNullLast(first: string | null, second: string | null): number {
+export function compareNullLast(first: string | null, second: string | null): number {
   return second === null || (first !== null && first < second) ? -1 : 1;
 }
 

@@ -54,7 +54,8 @@ function isRecurrenceRule(value: unknown): boolean {
 
 /** Returns the first field of `record` that is not in its canonical form. Ignores unknown fields. */
 export function findInvalidField(record: Record<string, unknown>): keyof Reminder | null {
-  const { id, text, dueDate, dueTime, completedAt, deletedAt, snoozedUntil } = record;
+  const { id, text, dueDate, dueTime, completedAt, createdAt, updatedAt, deletedAt, snoozedUntil } =
+    record;
   if (typeof id !== 'string' || !UUID_PATTERN.test(id)) return 'id';
   if (typeof text !== 'string' || !isValidText(text)) return 'text';
   if (dueDate !== null && !isIsoDate(dueDate)) return 'dueDate';
@@ -62,8 +63,8 @@ export function findInvalidField(record: Record<string, unknown>): keyof Reminde
   if (!LEAD_MINUTE_VALUES.has(record.leadMinutes)) return 'leadMinutes';
   if (typeof record.done !== 'boolean') return 'done';
   if (completedAt !== null && !isTimestamp(completedAt)) return 'completedAt';
-  if (!isTimestamp(record.createdAt)) return 'createdAt';
-  if (!isTimestamp(record.updatedAt)) return 'updatedAt';
+  if (!isTimestamp(createdAt)) return 'createdAt';
+  if (updatedAt !== createdAt && !isTimestamp(updatedAt)) return 'updatedAt';
   if (typeof record.deleted !== 'boolean') return 'deleted';
   if (deletedAt !== null && !isTimestamp(deletedAt)) return 'deletedAt';
   if (snoozedUntil !== undefined && !isTimestamp(snoozedUntil)) return 'snoozedUntil';

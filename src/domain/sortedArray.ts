@@ -34,12 +34,17 @@ export function insertSorted<Item>(
   const sortedNewItems = newItems.slice().sort(compare);
   if (sortedItems.length === 0) return sortedNewItems;
 
-  const result: Item[] = [];
-  let index = 0;
-  for (const newItem of sortedNewItems) {
-    const insertionIndex = findPartitionIndex(sortedItems, (item) => compare(item, newItem) < 0);
-    for (; index < insertionIndex; index++) result.push(sortedItems[index] as Item);
-    result.push(newItem);
+  // From the end: each run of existing items moves up by the number of new items before it.
+  const result = sortedItems.concat(sortedNewItems);
+  let endIndex = sortedItems.length;
+  for (let newCount = sortedNewItems.length; newCount > 0; newCount--) {
+    const newItem = sortedNewItems[newCount - 1] as Item;
+    const startIndex = findPartitionIndex(sortedItems, (item) => compare(item, newItem) < 0);
+    for (let index = startIndex; index < endIndex; index++) {
+      result[index + newCount] = sortedItems[index] as Item;
+    }
+    result[startIndex + newCount - 1] = newItem;
+    endIndex = startIndex;
   }
-  return result.concat(sortedItems.slice(index));
+  return result;
 }

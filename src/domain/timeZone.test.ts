@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+import fc from 'fast-check';
 import { toTimestamp } from './calendar';
 import { getStartOfDay, toEpochMs, toWallClock } from './timeZone';
 
@@ -43,3 +45,32 @@ it.each([
 ])('starts a day that %s at its first instant', (_description, timeZone, date, expected) => {
   expect(getStartOfDay(date, timeZone)).toBe(expected);
 });
+
+describe.each(['Europe/Berlin', 'America/Santiago', 'Australia/Lord_Howe', 'Africa/Casablanca'])(
+  'the weekly offsets of %s',
+  (timeZone) => {
+    // These five weeks contain a change of offset in each of the zones.
+    const epochMsArbitrary = fc.integer({ min: Date.UTC(2027, 2, 7), max: Date.UTC(2027, 3, 11) });
+    const options = { seed: 20270108, numRuns: 1000, unbiased: true };
+
+    it('give the wall clock that dayjs gives', () => {
+      const property = fc.property(epochMsArbitrary, (epochMs) => {
+        const { date, time } = toWallClock(epochMs, timeZone);
+
+        expect(`${date} ${time}`).toBe(dayjs(epochMs).tz(timeZone).format('YYYY-MM-DD HH:mm'));
+      });
+      fc.assert(property, options);
+    });
+
+    it('give the instant that dayjs gives', () => {
+      const property = fc.property(epochMsArbitrary, (epochMs) => {
+        const { date, time } = toWallClock(epochMs, 'UTC');
+
+        expect(toEpochMs({ date, time }, timeZone)).toBe(
+          dayjs.tz(`${date}T${time}`, timeZone).valueOf(),
+        );
+      });
+      fc.assert(property, options);
+    });
+  },
+);

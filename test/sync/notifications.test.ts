@@ -1,8 +1,14 @@
+import { addDays } from '../../src/domain/calendar';
 import { MINUTE_MS } from '../../src/domain/calendar';
 import { createTombstone, updateReminder } from '../../src/domain/reminderEdits';
 import { deleteReminder, setReminderDone } from '../../src/redux/thunks/reminderThunks';
 import { buildReminder } from '../buildReminder';
-import { flushPromises, readStoredReminders, relaunchTestApp } from '../createTestApp';
+import {
+  createTestApp,
+  flushPromises,
+  readStoredReminders,
+  relaunchTestApp,
+} from '../createTestApp';
 import { FakeLifecycle } from '../fakes/FakeLifecycle';
 import {
   createSignedOutDevice,
@@ -110,4 +116,17 @@ describe('Done on a notification in the background', () => {
 
     expect(readStoredReminders(device.storage)).toMatchObject([{ done: true }]);
   });
+});
+
+it('schedules the window of alerts once for a pull of many pages', async () => {
+  const { cloudStore, scheduler } = await createTestApp();
+  const scheduleSpy = jest.spyOn(scheduler, 'schedule');
+  cloudStore.cloud.pageSize = 50;
+  const latestFirst = Array.from({ length: 200 }, (_, index) =>
+    buildReminder({ dueDate: addDays('2027-12-01', -index) }),
+  );
+
+  await cloudStore.deliverRemoteChanges(latestFirst);
+
+  expect(scheduleSpy).toHaveBeenCalledTimes(50);
 });

@@ -15,8 +15,9 @@ function hasTimeOrFormatChanged(state: RootState, previousState: RootState): boo
   );
 }
 
-function isImporting({ transfer }: RootState): boolean {
-  return transfer?.status === 'importing';
+/** Each batch of an import or page of a pull could replace the whole window of alerts. */
+function isBulkChangeRunning({ transfer, sync }: RootState, isLocalChange: boolean): boolean {
+  return isLocalChange ? transfer?.status === 'importing' : sync.status === 'syncing';
 }
 
 /** Handles notification actions, and reconciles after everything that affects an alert. */
@@ -31,13 +32,19 @@ export function startNotificationListeners({
     if (isActive) void dispatch(reconcileNotifications());
   });
   startListening({
-    predicate: (action, state, previousState) => {
-      // Each batch of an import could replace the whole window, so one run follows the last.
-      if (isImporting(previousState)) return !isImporting(state);
-      if (reminderChangesApplied.match(action)) return action.payload.hasChangedContent;
-      if (storageLoaded.match(action)) return true;
-      return selectIsLoaded(state) && hasTimeOrFormatChanged(state, previousState);
-    },
+    predicate: (action, state, previousState) =>
+      storageLoaded.match(action) ||
+      (selectIsLoaded(state) && hasTimeOrFormatChanged(state, previousState)),
     effect: notificationReconciler.reconcile,
+  });
+  startListening({
+    actionCreator: reminderChangesApplied,
+    effect: async ({ payload: { hasChangedContent, hasQueuedChanges } }, listener) => {
+      if (!hasChangedContent) return;
+      listener.cancelActiveListeners();
+      const isReady = () => !isBulkChangeRunning(listener.getState(), hasQueuedChanges);
+      if (!isReady()) await listener.condition(isReady);
+      await notificationReconciler.reconcile();
+    },
   });
 }
