@@ -41,6 +41,17 @@ describe('date', () => {
     expect(await saveSchedule()).toEqual({ ...UNDATED, dueDate: '2027-01-08' });
   });
 
+  it.each([
+    ['Tomorrow', '2027-01-09'],
+    ['Pick a date', '2027-01-08'],
+  ])('is switched on by the chip "%s"', async (label, dueDate) => {
+    const saveSchedule = await openEditor(UNDATED);
+
+    await pressControl('radio', label);
+
+    expect(await saveSchedule()).toEqual({ ...UNDATED, dueDate });
+  });
+
   it('clears the whole schedule when it is switched off', async () => {
     const saveSchedule = await openEditor(TIMED);
 

@@ -35,18 +35,18 @@ export function DateField() {
         isOn={dueDate !== null}
         onChange={(isOn) => (isOn ? setDayOffset(0) : setDueDate(null))}
       />
-      {dueDate !== null && (
-        <PresetPicker
-          mode="date"
-          value={dueDate}
-          onChange={setDueDate}
-          presets={DATE_PRESETS.map(({ textKey, dayOffset }) => ({
-            text: t(textKey),
-            isSelected: dueDate === addDays(today, dayOffset),
-            onPress: () => setDayOffset(dayOffset),
-          }))}
-        />
-      )}
+      {/* The chips also show while the switch is off, so that a date takes one tap. */}
+      <PresetPicker
+        mode="date"
+        value={dueDate}
+        onValueNeeded={() => setDayOffset(0)}
+        onChange={setDueDate}
+        presets={DATE_PRESETS.map(({ textKey, dayOffset }) => ({
+          text: t(textKey),
+          isSelected: dueDate === addDays(today, dayOffset),
+          onPress: () => setDayOffset(dayOffset),
+        }))}
+      />
     </>
   );
 }

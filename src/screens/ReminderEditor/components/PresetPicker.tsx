@@ -11,15 +11,20 @@ interface Preset {
   onPress: () => void;
 }
 
-interface PresetPickerProps extends Omit<DateTimePickerProps, 'onClose'> {
+interface PresetPickerProps extends Pick<DateTimePickerProps, 'mode' | 'onChange'> {
+  value: string | null;
   presets: Preset[];
+  /** Called when the picker opens while `value` is `null`. */
+  onValueNeeded?: () => void;
 }
 
 /** Chips for the common dates or times, and one that opens the platform's picker. */
-export function PresetPicker({ presets, ...pickerProps }: PresetPickerProps) {
+export function PresetPicker({ value, presets, onValueNeeded, ...pickerProps }: PresetPickerProps) {
   const { t } = useTranslation();
   const { DateTimePicker } = usePlatform();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  if (isPickerOpen && value === null) setIsPickerOpen(false);
+  const isCustomValue = value !== null && !presets.some(({ isSelected }) => isSelected);
   const isDateMode = pickerProps.mode === 'date';
 
   return (
@@ -39,14 +44,17 @@ export function PresetPicker({ presets, ...pickerProps }: PresetPickerProps) {
         <Chip
           text={t('editor.pick')}
           label={t(isDateMode ? 'editor.pickDate' : 'editor.pickTime')}
-          isSelected={isPickerOpen || !presets.some(({ isSelected }) => isSelected)}
+          isSelected={isPickerOpen || isCustomValue}
           onPress={() => {
             Keyboard.dismiss();
+            if (value === null) onValueNeeded?.();
             setIsPickerOpen(!isPickerOpen);
           }}
         />
       </ChipGroup>
-      {isPickerOpen && <DateTimePicker {...pickerProps} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && value !== null && (
+        <DateTimePicker {...pickerProps} value={value} onClose={() => setIsPickerOpen(false)} />
+      )}
     </>
   );
 }
