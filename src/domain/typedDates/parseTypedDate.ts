@@ -27,6 +27,11 @@ function findPhrases(input: string, language: Language): Phrase[] {
   );
 }
 
+/** Compiles the patterns of `language`, which would otherwise delay the first keystroke. */
+export function prepareTypedDates(language: Language) {
+  findPhrases('1', language);
+}
+
 /** A part of the day is not usable alone: "Run in the morning" states no day. */
 function isUsable({ fields }: Phrase): boolean {
   return !fields.isUnsupported && (hasDayField(fields) || hasTimeField(fields));

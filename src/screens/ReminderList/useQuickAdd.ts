@@ -1,8 +1,9 @@
 import { useMemo, useState } from 'react';
-import { parseTypedDate } from '../../domain/typedDates/parseTypedDate';
+import { parseTypedDate, prepareTypedDates } from '../../domain/typedDates/parseTypedDate';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectLanguage } from '../../redux/selectors/settingsSelectors';
 import { quickAddTextChanged } from '../../redux/slices/editorSlice';
+import { rowSelected } from '../../redux/slices/listSlice';
 import { openNewReminder } from '../../redux/thunks/editorThunks';
 
 /** The quick-add text, the date found in it, and the step from there to the Editor. */
@@ -14,7 +15,7 @@ export function useQuickAdd() {
   const [isDateDismissed, setIsDateDismissed] = useState(false);
   if (isDateDismissed && text === '') setIsDateDismissed(false);
 
-  // Metro's inline requires load the parser at this call, so an empty field never loads it.
+  // Metro's inline requires load the parser at its first call, so a launch does not.
   const typedDate = useMemo(
     () => (text === '' || isDateDismissed ? null : parseTypedDate(text, language, clock)),
     [clock, isDateDismissed, language, text],
@@ -24,6 +25,10 @@ export function useQuickAdd() {
     text,
     typedDate,
     setText: (newText: string) => dispatch(quickAddTextChanged(newText)),
+    handleFocus: () => {
+      dispatch(rowSelected(null));
+      prepareTypedDates(language);
+    },
     dismissDate: () => setIsDateDismissed(true),
     openEditor: () =>
       dispatch(openNewReminder(typedDate ?? { text: text.trim() }, { isFromQuickAdd: true })),

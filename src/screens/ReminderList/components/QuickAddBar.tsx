@@ -4,8 +4,6 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { TextField } from '../../../components/TextField';
 import { Touchable } from '../../../components/Touchable';
-import { useAppDispatch } from '../../../hooks/useAppStore';
-import { rowSelected } from '../../../redux/slices/listSlice';
 import { useQuickAdd } from '../useQuickAdd';
 import { useQuickAddFocus } from '../useQuickAddFocus';
 import { DateChip } from './DateChip';
@@ -14,8 +12,7 @@ import { useStyles } from './QuickAddBar.styles';
 export function QuickAddBar() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const dispatch = useAppDispatch();
-  const { text, typedDate, setText, dismissDate, openEditor } = useQuickAdd();
+  const { text, typedDate, setText, handleFocus, dismissDate, openEditor } = useQuickAdd();
   const inputRef = useQuickAddFocus();
 
   return (
@@ -29,7 +26,7 @@ export function QuickAddBar() {
           placeholder={t('quickAdd.placeholder')}
           value={text}
           onChangeText={setText}
-          onFocus={() => dispatch(rowSelected(null))}
+          onFocus={handleFocus}
           onSubmitEditing={openEditor}
           enterKeyHint="next"
           style={styles.input}
