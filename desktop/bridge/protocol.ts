@@ -31,6 +31,7 @@ interface HostMethods {
   getCapabilities(): { hasCloudKit: boolean };
   /** Until this request, the host queues its events. */
   reportPageReady(): void;
+  logWarning(parameters: { message: string }): void;
   hidePopover(): void;
   setStatusItem(parameters: StatusItemState): void;
   setColorScheme(parameters: { colorScheme: ColorScheme }): void;
@@ -68,6 +69,7 @@ interface HostMethods {
 export const BRIDGE_METHODS = [
   'getCapabilities',
   'reportPageReady',
+  'logWarning',
   'hidePopover',
   'setStatusItem',
   'setColorScheme',

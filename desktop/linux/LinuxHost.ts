@@ -79,6 +79,7 @@ export class LinuxHost {
     return {
       getCapabilities: () => ({ hasCloudKit: false }),
       reportPageReady: () => this.page.markReady(),
+      logWarning: ({ message }) => console.warn('Page: %s', message),
       hidePopover: () => this.window.hide(),
       setStatusItem: (state) => this.trayIcon.setState(state),
       setColorScheme: ({ colorScheme }) => {

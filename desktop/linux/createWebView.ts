@@ -32,7 +32,6 @@ export function createWebView(pageDirectory: Gio.File): WebKit.WebView {
   const webView = new WebKit.WebView({
     web_context: context,
     settings: new WebKit.Settings({
-      enable_write_console_messages_to_stdout: true,
       // A page of this size paints quickly without the memory of a GL context.
       hardware_acceleration_policy: WebKit.HardwareAccelerationPolicy.NEVER,
     }),

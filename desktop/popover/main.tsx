@@ -7,9 +7,18 @@ import { browserServices } from '../web/browserServices';
 import { createKeyCommands } from '../web/createKeyCommands';
 import { WebDateTimePicker } from '../web/WebDateTimePicker';
 import { focusQuickAddOnOpen } from './focusQuickAddOnOpen';
+import { logUncaughtErrors } from './logUncaughtErrors';
 import { PopoverApp } from './PopoverApp';
 import { createHostServices } from './services/createHostServices';
 import { startHostUpdates } from './startHostUpdates';
+
+/**
+ * WebKit hands an unhandled key back to its window. When Escape has hidden that window, WebKitGTK
+ * hands back the next key instead, and the page never receives it.
+ */
+function markEscapeAsHandled(event: KeyboardEvent) {
+  if (event.key === 'Escape' && !event.isComposing) event.preventDefault();
+}
 
 async function startPopover() {
   const rootElement = document.getElementById('root');
@@ -17,6 +26,7 @@ async function startPopover() {
 
   const bridge = connectToHost();
   const keyCommands = createKeyCommands(() => void bridge.sendRequest('hidePopover'));
+  window.addEventListener('keydown', markEscapeAsHandled, { capture: true });
   const services: PlatformServices = {
     ...browserServices,
     ...(await createHostServices(bridge)),
@@ -24,6 +34,7 @@ async function startPopover() {
     DateTimePicker: WebDateTimePicker,
     keyCommands,
   };
+  logUncaughtErrors(services.logger);
   const store = createAppStore(services);
   await store.dispatch(ensureStorageLoaded());
 

@@ -1,7 +1,7 @@
 // The files in this directory declare only the calls that the host makes. `npm run test:desktop`
 // runs them against the real libraries.
 
-declare const console: { warn(message: string): void };
+declare const console: { warn(format: string, ...values: string[]): void };
 
 declare class TextEncoder {
   encode(text: string): Uint8Array;

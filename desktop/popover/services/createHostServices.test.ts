@@ -20,6 +20,17 @@ describe('lifecycle', () => {
   });
 });
 
+describe('logger', () => {
+  it('sends a warning with its cause to the host', async () => {
+    const logWarning = jest.fn();
+    const { logger } = await createServices({ logWarning });
+
+    logger.warn('Exporting failed.', new Error('Disk full'));
+
+    expect(logWarning).toHaveBeenCalledWith({ message: 'Exporting failed. Error: Disk full' });
+  });
+});
+
 describe('scheduler', () => {
   const fields = { id: 'n1', reminderId: 'r1', title: 'Call Ann', body: 'Due today' };
 

@@ -5,6 +5,7 @@ import { signedOutCloudStore } from '../../../src/services/sync/signedOutCloudSt
 import type { HostBridge } from '../../bridge/HostBridge';
 import { createHostFileTransfer } from './createHostFileTransfer';
 import { createHostLifecycle } from './createHostLifecycle';
+import { createHostLogger } from './createHostLogger';
 import { createHostScheduler } from './createHostScheduler';
 import { FileStorage } from './FileStorage';
 
@@ -25,6 +26,7 @@ export async function createHostServices(bridge: HostBridge) {
     scheduler: createHostScheduler(bridge),
     fileTransfer: createHostFileTransfer(bridge),
     lifecycle: createHostLifecycle(bridge),
+    logger: createHostLogger(bridge),
     links: {
       openUrl: (url) => bridge.sendRequest('openUrl', { url }),
       onIncomingUrl: (handler) => bridge.onEvent('incomingUrl', ({ url }) => handler(url)),
