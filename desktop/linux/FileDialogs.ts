@@ -1,4 +1,5 @@
 import Gio from 'gi://Gio';
+import GLib from 'gi://GLib';
 import Gtk from 'gi://Gtk?version=3.0';
 import { APPLICATION_NAME } from './application';
 import type { PopoverWindow } from './PopoverWindow';
@@ -31,12 +32,14 @@ export class FileDialogs {
   }
 
   private createDialog(action: Gtk.FileChooserAction): Gtk.FileChooserNative {
-    return new Gtk.FileChooserNative({
+    const dialog = new Gtk.FileChooserNative({
       action,
       title: APPLICATION_NAME,
       modal: true,
       do_overwrite_confirmation: true,
     });
+    dialog.set_current_folder(GLib.get_home_dir());
+    return dialog;
   }
 
   private async chooseFile(dialog: Gtk.FileChooserNative): Promise<Gio.File | null> {

@@ -2,6 +2,8 @@ import Gdk from 'gi://Gdk?version=3.0';
 import GdkX11 from 'gi://GdkX11?version=3.0';
 import GLib from 'gi://GLib';
 import Gtk from 'gi://Gtk?version=3.0';
+import type WebKit from 'gi://WebKit2?version=4.1';
+import { addWindowBorder } from './addWindowBorder';
 import { APPLICATION_NAME } from './application';
 import { POPOVER_HEIGHT, POPOVER_WIDTH, getPopoverPosition } from './getPopoverPosition';
 import type { Rectangle } from './getPopoverPosition';
@@ -21,7 +23,7 @@ export class PopoverWindow {
   private focusLossTimeMs = -Infinity;
   private focusPollTimer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(application: Gtk.Application, content: Gtk.Widget) {
+  constructor(application: Gtk.Application, webView: WebKit.WebView) {
     this.window = new Gtk.Window({
       application,
       title: APPLICATION_NAME,
@@ -32,10 +34,11 @@ export class PopoverWindow {
       skip_taskbar_hint: true,
       width_request: POPOVER_WIDTH,
       height_request: POPOVER_HEIGHT,
-      child: new Gtk.Frame({ child: content, visible: true }),
+      child: webView,
     });
+    addWindowBorder(this.window, webView);
     this.window.set_keep_above(true);
-    this.window.set_focus(content);
+    this.window.set_focus(webView);
     this.window.connect('delete-event', () => this.window.hide_on_delete());
     this.window.connect('notify::is-active', () => {
       clearTimeout(this.focusPollTimer);

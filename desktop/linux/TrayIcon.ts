@@ -1,4 +1,3 @@
-import GdkPixbuf from 'gi://GdkPixbuf';
 import Gio from 'gi://Gio';
 import Gtk from 'gi://Gtk?version=3.0';
 import bellSvg from '../../assets/icon/bell-outline.svg?raw';
@@ -6,9 +5,6 @@ import type { StatusItemState } from '../bridge/protocol';
 import { APPLICATION_NAME } from './application';
 import { createTrayIconSvg } from './createTrayIconSvg';
 import type { Rectangle } from './getPopoverPosition';
-
-/** Applies until a tray reports its size. */
-const DEFAULT_ICON_SIZE = 24;
 
 interface TrayIconHandlers {
   onClick: () => void;
@@ -18,15 +14,11 @@ interface TrayIconHandlers {
 
 /** `Gtk.StatusIcon` is deprecated, but an app indicator reports neither clicks nor its position. */
 export class TrayIcon {
-  private readonly icon = new Gtk.StatusIcon({
-    title: APPLICATION_NAME,
-    tooltip_text: APPLICATION_NAME,
-  });
+  private readonly icon = new Gtk.StatusIcon({ title: APPLICATION_NAME });
   // The page replaces these labels. They keep Quit usable when it fails to load.
   private readonly openItem = new Gtk.MenuItem({ label: 'Open Jotbell', visible: true });
   private readonly quitItem = new Gtk.MenuItem({ label: 'Quit Jotbell', visible: true });
   private readonly menu = new Gtk.Menu();
-  private dueCount = 0;
 
   constructor({ onClick, onOpen, onQuit }: TrayIconHandlers) {
     this.openItem.connect('activate', onOpen);
@@ -36,15 +28,13 @@ export class TrayIcon {
 
     this.icon.connect('activate', onClick);
     this.icon.connect('popup-menu', () => this.menu.popup_at_pointer(null));
-    this.icon.connect('notify::size', () => this.drawIcon());
-    this.drawIcon();
+    this.drawIcon(0);
   }
 
   setState({ dueCount, openLabel, quitLabel }: StatusItemState) {
     this.openItem.set_label(openLabel);
     this.quitItem.set_label(quitLabel);
-    this.dueCount = dueCount;
-    this.drawIcon();
+    this.drawIcon(dueCount);
   }
 
   /** Returns the icon's area on the screen, or `null` when the desktop has no X11 tray. */
@@ -54,12 +44,8 @@ export class TrayIcon {
     return isKnown ? bounds : null;
   }
 
-  private drawIcon() {
-    const size = this.icon.get_size() || DEFAULT_ICON_SIZE;
-    const svgBytes = new TextEncoder().encode(createTrayIconSvg(bellSvg, this.dueCount));
-    const stream = Gio.MemoryInputStream.new_from_bytes(svgBytes);
-    this.icon.set_from_pixbuf(
-      GdkPixbuf.Pixbuf.new_from_stream_at_scale(stream, size, size, true, null),
-    );
+  private drawIcon(dueCount: number) {
+    const svgBytes = new TextEncoder().encode(createTrayIconSvg(bellSvg, dueCount));
+    this.icon.set_from_gicon(Gio.BytesIcon.new(svgBytes));
   }
 }

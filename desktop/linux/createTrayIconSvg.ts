@@ -1,5 +1,7 @@
 export const BADGE_COLOR = '#C81E1E';
 const VIEW_BOX_SIZE = 24;
+/** GTK rasterizes the image at this size, then scales it to the tray and the display's density. */
+const RASTER_SIZE = 96;
 const MAX_BADGE_COUNT = 99;
 const BADGE_PADDING = 6;
 const BADGE_CHARACTER_WIDTH = 6;
@@ -19,7 +21,8 @@ function createBadge(dueCount: number): string {
  * The tray does not report the panel's color, so the bell has a background of its own.
  */
 export function createTrayIconSvg(bellSvg: string, dueCount: number): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}">
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${RASTER_SIZE}" height="${RASTER_SIZE}"
+    viewBox="0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}">
     <rect x="1" y="1" width="22" height="22" rx="6" fill="#047857" />
     <g color="#FFFFFF" transform="translate(3.6 3.6) scale(0.7)">${bellSvg}</g>
     ${dueCount > 0 ? createBadge(dueCount) : ''}

@@ -24,6 +24,7 @@ declare module 'gi://GLib' {
       flags: number,
       mode: number,
     ): void;
+    function get_home_dir(): string;
     /** In microseconds. */
     function get_monotonic_time(): number;
     function get_user_config_dir(): string;
@@ -58,7 +59,8 @@ declare module 'gi://Gio' {
     }
     type AsyncResult = object;
     type InputStream = object;
-    const MemoryInputStream: { new_from_bytes(bytes: Uint8Array): InputStream };
+    type Icon = object;
+    const BytesIcon: { new: (bytes: Uint8Array) => Icon };
     class AppInfo {
       static get_all(): AppInfo[];
       static launch_default_for_uri(uri: string, context: null): void;

@@ -11,8 +11,15 @@ declare module 'gi://Gdk?version=3.0' {
       height: number;
     }
     type Window = object;
+    type Visual = object;
+    class RGBA {
+      constructor(channels: RGBA);
+      alpha: number;
+    }
     interface Screen {
       get_active_window(): Window | null;
+      get_rgba_visual(): Visual | null;
+      is_composited(): boolean;
     }
     interface Device {
       get_position(): [screen: Screen, x: number, y: number];
@@ -36,27 +43,8 @@ declare module 'gi://GdkX11?version=3.0' {
   export default GdkX11;
 }
 
-declare module 'gi://GdkPixbuf' {
-  import type Gio from 'gi://Gio';
-
-  namespace GdkPixbuf {
-    type Pixbuf = object;
-    const Pixbuf: {
-      new_from_stream_at_scale(
-        stream: Gio.InputStream,
-        width: number,
-        height: number,
-        preserveAspectRatio: boolean,
-        cancellable: null,
-      ): Pixbuf;
-    };
-  }
-  export default GdkPixbuf;
-}
-
 declare module 'gi://Gtk?version=3.0' {
   import type Gdk from 'gi://Gdk?version=3.0';
-  import type GdkPixbuf from 'gi://GdkPixbuf';
   import type Gio from 'gi://Gio';
 
   namespace Gtk {
@@ -85,9 +73,8 @@ declare module 'gi://Gtk?version=3.0' {
       hide(): void;
       hide_on_delete(): true;
       realize(): void;
-    }
-    class Frame extends Widget {
-      constructor(properties: { child: Widget; visible: boolean });
+      set_app_paintable(isPaintable: boolean): void;
+      set_visual(visual: Gdk.Visual | null): void;
     }
     class Menu extends Widget {
       append(item: MenuItem): void;
@@ -129,17 +116,17 @@ declare module 'gi://Gtk?version=3.0' {
       connect(signal: 'response', handler: (dialog: this, type: ResponseType) => void): number;
       destroy(): void;
       get_file(): Gio.File | null;
+      set_current_folder(path: string): void;
       set_current_name(name: string): void;
       set_transient_for(parent: Window): void;
       show(): void;
     }
     class StatusIcon {
-      constructor(properties: { title: string; tooltip_text: string });
-      connect(signal: 'activate' | 'popup-menu' | 'notify::size', handler: () => void): number;
+      constructor(properties: { title: string });
+      connect(signal: 'activate' | 'popup-menu', handler: () => void): number;
       get_geometry(): [isKnown: boolean, screen: Gdk.Screen, area: Gdk.Rectangle];
-      get_size(): number;
       is_embedded(): boolean;
-      set_from_pixbuf(pixbuf: GdkPixbuf.Pixbuf): void;
+      set_from_gicon(icon: Gio.Icon): void;
     }
   }
   export default Gtk;

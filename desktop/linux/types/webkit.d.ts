@@ -11,6 +11,7 @@ declare module 'gi://JavaScriptCore?version=4.1' {
 }
 
 declare module 'gi://WebKit2?version=4.1' {
+  import type Gdk from 'gi://Gdk?version=3.0';
   import type Gio from 'gi://Gio';
   import type GLib from 'gi://GLib';
   import type Gtk from 'gi://Gtk?version=3.0';
@@ -23,6 +24,22 @@ declare module 'gi://WebKit2?version=4.1' {
     enum HardwareAccelerationPolicy {
       NEVER,
     }
+    enum UserContentInjectedFrames {
+      TOP_FRAME,
+    }
+    enum UserStyleLevel {
+      USER,
+    }
+    type UserStyleSheet = object;
+    const UserStyleSheet: {
+      new: (
+        source: string,
+        frames: UserContentInjectedFrames,
+        level: UserStyleLevel,
+        allowList: null,
+        blockList: null,
+      ) => UserStyleSheet;
+    };
     interface HitTestResult {
       context_is_editable(): boolean;
     }
@@ -36,6 +53,7 @@ declare module 'gi://WebKit2?version=4.1' {
       get_path(): string;
     }
     interface UserContentManager {
+      add_style_sheet(styleSheet: UserStyleSheet): void;
       connect(
         signal: 'script-message-with-reply-received',
         handler: (
@@ -54,7 +72,6 @@ declare module 'gi://WebKit2?version=4.1' {
     }
     class Settings {
       constructor(properties: Settings);
-      enable_write_console_messages_to_stdout: boolean;
       hardware_acceleration_policy: HardwareAccelerationPolicy;
     }
     class WebContext {
@@ -86,6 +103,7 @@ declare module 'gi://WebKit2?version=4.1' {
       connect(signal: 'web-process-terminated', handler: () => void): number;
       get_user_content_manager(): UserContentManager;
       load_uri(uri: string): void;
+      set_background_color(color: Gdk.RGBA): void;
     }
   }
   export default WebKit;
