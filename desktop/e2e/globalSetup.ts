@@ -1,0 +1,1 @@
+export { buildLinuxApp as default } from '../scripts/buildDesktop';
