@@ -5,7 +5,10 @@ import type { Reminder } from './reminder';
 // Every launch validates every reminder. Without a JIT, a schema library takes several times the
 // whole launch budget for that, so these rules are plain functions.
 
-const UUID_PATTERN = /^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$/;
+/** Spelled out, because V8 interprets a counted repetition at half the speed. */
+const UUID_PATTERN = new RegExp(
+  '^xxxxxxxx-xxxx-xxxx-xxxx-xxxxxxxxxxxx$'.replaceAll('x', '[0-9a-f]'),
+);
 /** Stops at the year 8999, so that date arithmetic never reaches a fifth digit. */
 const DATE_PATTERN = /^[1-8]\d\d\d-(?:0[1-9]|1[0-2])-\d\d$/;
 const TIME_PATTERN = /^(?:[01]\d|2[0-3]):[0-5]\d$/;
@@ -64,7 +67,8 @@ export function findInvalidField(record: Record<string, unknown>): keyof Reminde
   if (typeof record.done !== 'boolean') return 'done';
   if (completedAt !== null && !isTimestamp(completedAt)) return 'completedAt';
   if (!isTimestamp(createdAt)) return 'createdAt';
-  if (updatedAt !== createdAt && !isTimestamp(updatedAt)) return 'updatedAt';
+  // It usually equals the timestamp of the completion or the creation, which is checked above.
+  if (updatedAt !== (completedAt ?? createdAt) && !isTimestamp(updatedAt)) return 'updatedAt';
   if (typeof record.deleted !== 'boolean') return 'deleted';
   if (deletedAt !== null && !isTimestamp(deletedAt)) return 'deletedAt';
   if (snoozedUntil !== undefined && !isTimestamp(snoozedUntil)) return 'snoozedUntil';

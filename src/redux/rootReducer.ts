@@ -1,4 +1,5 @@
 import { combineReducers } from '@reduxjs/toolkit';
+import type { Dispatch } from '@reduxjs/toolkit';
 import { editorSlice } from './slices/editorSlice';
 import { listSlice } from './slices/listSlice';
 import { notificationsSlice } from './slices/notificationsSlice';
@@ -24,3 +25,8 @@ export const rootReducer = combineReducers({
 });
 
 export type RootState = ReturnType<typeof rootReducer>;
+
+export interface StoreApi {
+  getState: () => RootState;
+  dispatch: Dispatch;
+}

@@ -15,6 +15,10 @@ export interface ReminderAccess {
   /**
    * Updates the store synchronously, persists, then reconciles notifications and requests a sync.
    * Resolves to false when the write failed: the app shows that, and the next write repeats it.
+   * `hasMore` says that another batch follows, so the update of the store can wait for it.
    */
-  applyReminderChanges: (changes: ReminderChanges) => Promise<boolean>;
+  applyReminderChanges: (
+    changes: ReminderChanges,
+    options?: { hasMore?: boolean },
+  ) => Promise<boolean>;
 }

@@ -7,7 +7,7 @@ import type { ReminderAccess } from '../ReminderAccess';
 import { normalizeRecord } from './normalizeRecord';
 
 /** The UI can draw a frame between two batches. */
-const BATCH_SIZE = 2500;
+const BATCH_SIZE = 2000;
 const MAX_LISTED_INVALID_COUNT = 10;
 
 export interface ImportSummary {
@@ -66,7 +66,7 @@ async function mergeReminders(reminders: readonly Reminder[], context: ImportCon
   const { reminderAccess, timeProvider, onProgress } = context;
   const counts = { added: 0, updated: 0 };
 
-  await processInBatches(reminders, onProgress, async (batch) => {
+  await processInBatches(reminders, onProgress, async (batch, startIndex) => {
     const queued: Reminder[] = [];
     for (const reminder of batch) {
       const existing = reminderAccess.findReminder(reminder.id);
@@ -83,7 +83,8 @@ async function mergeReminders(reminders: readonly Reminder[], context: ImportCon
         counts.updated += 1;
       }
     }
-    await reminderAccess.applyReminderChanges({ queued });
+    const hasMore = startIndex + batch.length < reminders.length;
+    await reminderAccess.applyReminderChanges({ queued }, { hasMore });
   });
   return counts;
 }

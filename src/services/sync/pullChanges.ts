@@ -20,7 +20,7 @@ async function fetchPage(context: SyncContext, since: string | null): Promise<Ch
 /** Stores `page` and, in the same write, the `changeToken` to continue from. */
 async function storePage(
   context: SyncContext,
-  page: Pick<ChangePage, 'records' | 'purgedIds'>,
+  page: Omit<ChangePage, 'changeToken'>,
   changeToken: string | null,
 ) {
   const { reminderAccess, logger } = context;
@@ -32,11 +32,12 @@ async function storePage(
     reminderAccess.getReminders().get(id)?.queueSequence === null &&
     !cloudRecords.some((record) => record.id === id);
   const syncState = reminderAccess.getSyncState();
-  await reminderAccess.applyReminderChanges({
+  const changes = {
     ...mergeCloudRecords(context, cloudRecords),
     purgedIds: page.purgedIds.filter(isRemovable),
     syncState: changeToken === syncState.changeToken ? undefined : { ...syncState, changeToken },
-  });
+  };
+  await reminderAccess.applyReminderChanges(changes, { hasMore: page.hasMore });
 }
 
 async function pullSinceToken(context: SyncContext) {
@@ -65,7 +66,8 @@ async function refetchZone(context: SyncContext) {
       else absentIds.clear();
     }
   } while (page.hasMore);
-  await storePage(context, { records: [], purgedIds: [...absentIds] }, page.changeToken);
+  const removals = { records: [], purgedIds: [...absentIds], hasMore: false };
+  await storePage(context, removals, page.changeToken);
 }
 
 /** Pulls and stores the cloud's changes, page by page. */
