@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,9 +10,10 @@ import { GroupedList } from '../../components/GroupedList';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SubScreen } from '../../components/SubScreen';
 import { UndoToasts } from '../../components/UndoToasts';
-import { buildListItems, isSection } from '../../domain/listItems';
+import { isSection } from '../../domain/listItems';
 import type { ListItem } from '../../domain/listItems';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useFilteredItems } from '../../hooks/useFilteredItems';
 import { useFilterPreparation } from '../../hooks/useFilterPreparation';
 import { selectCompletedSections } from '../../redux/selectors/listSelectors';
 import { useStyles } from './CompletedScreen.styles';
@@ -30,12 +31,12 @@ export function CompletedScreen() {
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const sections = useAppSelector(selectCompletedSections);
   const prepareFilter = useFilterPreparation(selectCompletedSections);
-  const [filterText, setFilterText] = useState('');
-  const items = useMemo(() => buildListItems(sections, filterText), [sections, filterText]);
+  const [typedText, setTypedText] = useState('');
+  const { items, filterText } = useFilteredItems(sections, typedText);
 
   return (
     <SubScreen title={t('completed.title')}>
-      <FilterField value={filterText} onChangeText={setFilterText} onFocus={prepareFilter} />
+      <FilterField value={typedText} onChangeText={setTypedText} onFocus={prepareFilter} />
       <GroupedList
         listRef={listRef}
         data={items}

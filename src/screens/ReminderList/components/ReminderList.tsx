@@ -8,7 +8,8 @@ import { GroupedList } from '../../../components/GroupedList';
 import { isSection } from '../../../domain/listItems';
 import type { ListItem } from '../../../domain/listItems';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
-import { selectListItems } from '../../../redux/selectors/listSelectors';
+import { useFilteredItems } from '../../../hooks/useFilteredItems';
+import { selectSections } from '../../../redux/selectors/listSelectors';
 import { syncNow } from '../../../redux/thunks/syncThunks';
 import { useTheme } from '../../../theme/theme';
 import { useRowMotion } from '../useRowMotion';
@@ -26,8 +27,11 @@ export function ReminderList({ bottomInset }: { bottomInset: number }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
-  const items = useAppSelector(selectListItems);
-  const filterText = useAppSelector((state) => state.list.filterText);
+  const sections = useAppSelector(selectSections);
+  const { items, filterText } = useFilteredItems(
+    sections,
+    useAppSelector((state) => state.list.filterText),
+  );
   const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const { isRowMotionEnabled, stopRowMotion } = useRowMotion(listRef);
