@@ -19,7 +19,8 @@ function getMonotonicTimeMs(): number {
 /** An undecorated window that closes when another window becomes active. */
 export class PopoverWindow {
   private readonly window: Gtk.Window;
-  private isDialogOpen = false;
+  /** GTK keeps no reference to it, so without this one a garbage collection would close it. */
+  private openDialog: Gtk.FileChooserNative | null = null;
   private focusLossTimeMs = -Infinity;
   private focusPollTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -49,7 +50,7 @@ export class PopoverWindow {
 
   /** Shows the window beside `iconBounds`, or on the pointer's monitor when there is no tray. */
   show(iconBounds: Rectangle | null) {
-    if (this.isDialogOpen) return;
+    if (this.openDialog) return;
     const display = this.window.get_display();
     const [, pointerX, pointerY] = display.get_default_seat().get_pointer().get_position();
     const point = iconBounds ?? { x: pointerX, y: pointerY };
@@ -70,14 +71,14 @@ export class PopoverWindow {
 
   /** Resolves to true when the user accepts `dialog`. The window stays open behind it. */
   async runDialog(dialog: Gtk.FileChooserNative): Promise<boolean> {
-    if (this.isDialogOpen) return false;
-    this.isDialogOpen = true;
+    if (this.openDialog) return false;
+    this.openDialog = dialog;
     dialog.set_transient_for(this.window);
     const response = await new Promise<Gtk.ResponseType>((resolve) => {
       dialog.connect('response', (_dialog, responseType) => resolve(responseType));
       dialog.show();
     });
-    this.isDialogOpen = false;
+    this.openDialog = null;
     this.activate();
     return response === Gtk.ResponseType.ACCEPT;
   }
@@ -96,7 +97,7 @@ export class PopoverWindow {
    * manager's active window stays the same. GDK has no signal for a change of that window.
    */
   private hideWhenInactive() {
-    if (!this.window.visible || this.isDialogOpen) return;
+    if (!this.window.visible || this.openDialog) return;
     if (this.window.get_screen().get_active_window() === this.window.get_window()) {
       this.focusPollTimer = setTimeout(() => this.hideWhenInactive(), FOCUS_POLL_INTERVAL_MS);
       return;
