@@ -45,7 +45,7 @@ interface HostMethods {
   saveFile(parameters: { fileName: string; contents: string }): void;
   /** Shows an open dialog. Returns `null` when the user cancels. The path stays in the host. */
   pickFile(): { sizeBytes: number } | null;
-  /** Decodes the file from the last `pickFile` as UTF-8, with U+FFFD for invalid bytes. */
+  /** Decodes the file from the last `pickFile` as UTF-8. Fails for invalid bytes. */
   readPickedFile(): string;
   /** Fails unless the scheme of `url` is http or https. */
   openUrl(parameters: { url: string }): void;

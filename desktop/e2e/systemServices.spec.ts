@@ -53,6 +53,19 @@ test.describe('Settings', () => {
     await expect.poll(() => app.readReminders().map(({ text }) => text)).toContain('買い物');
   });
 
+  test('Import rejects a file that is not UTF-8', async ({ app, controls, session }) => {
+    const backup = serializeExport([buildReminder({ text: 'Crème' })], Date.now());
+    session.writeFile('backup.json', Buffer.from(backup, 'latin1'));
+    await controls.clickControl('button', 'Import');
+    await app.waitForFileDialog();
+
+    await controls.clickControl('table cell', 'backup.json');
+    await session.pressKeys('Return');
+    await controls.waitForControl('heading', 'This file is not a reminders export');
+
+    expect(app.readReminders().map(({ text }) => text)).toEqual(['Café ☕']);
+  });
+
   test('the popover stays open behind a file dialog', async ({ app, controls }) => {
     await controls.clickControl('button', 'Import');
 

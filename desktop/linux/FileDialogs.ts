@@ -28,7 +28,7 @@ export class FileDialogs {
   readPickedFile(): string {
     if (!this.pickedFile) throw new Error('readPickedFile requires a successful pickFile.');
     const [, bytes] = this.pickedFile.load_contents(null);
-    return new TextDecoder().decode(bytes);
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   }
 
   private createDialog(action: Gtk.FileChooserAction): Gtk.FileChooserNative {
