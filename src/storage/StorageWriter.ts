@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../platform/KeyValueStorage';
-import { MAX_KEYS_PER_CALL, SYNC_STATE_KEY } from './storageFormat';
+import { SYNC_STATE_KEY } from './storageFormat';
 
 /** The new value of each key; `null` removes the key. */
 export type StorageEntries = Map<string, string | null>;
@@ -10,14 +10,14 @@ export type WriteResult = { isPersisted: true } | { isPersisted: false; error: u
  * Splits `entries` into storage calls. The sync state is in the last one, so after a kill between
  * two calls sync repeats its work from the old change token.
  */
-function splitIntoCalls(entries: StorageEntries) {
+function splitIntoCalls(entries: StorageEntries, maxEntryCount = Infinity) {
   const removedKeys: string[] = [];
   const valueBatches: Map<string, string>[] = [];
   let batch = new Map<string, string>();
   entries.forEach((value, key) => {
     if (value === null) removedKeys.push(key);
     else if (key !== SYNC_STATE_KEY) batch.set(key, value);
-    if (batch.size === MAX_KEYS_PER_CALL) {
+    if (batch.size === maxEntryCount) {
       valueBatches.push(batch);
       batch = new Map();
     }
@@ -58,7 +58,7 @@ export class StorageWriter {
     if (entries.size === 0) return true;
     this.pendingEntries = new Map();
 
-    const { removedKeys, valueBatches } = splitIntoCalls(entries);
+    const { removedKeys, valueBatches } = splitIntoCalls(entries, this.storage.maxEntriesPerWrite);
     try {
       if (removedKeys.length > 0) await this.storage.removeMany(removedKeys);
       for (const values of valueBatches) await this.storage.setMany(values);

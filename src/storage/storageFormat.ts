@@ -5,9 +5,3 @@ export const FORMAT_VERSION_KEY = 'formatVersion';
 export const SETTINGS_KEY = 'settings';
 export const SYNC_STATE_KEY = 'syncState';
 export const REMINDER_KEY_PREFIX = 'reminder:';
-
-/**
- * AsyncStorage binds one SQL variable per key, in writes too, and SQLite on older Android allows
- * 999 in a statement.
- */
-export const MAX_KEYS_PER_CALL = 500;

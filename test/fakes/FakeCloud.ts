@@ -56,8 +56,9 @@ export class FakeCloud {
 
   purgeRecord(tombstone: Reminder) {
     const cloudRecord = this.findRecord(tombstone.id);
-    if (cloudRecord && compareVersions(cloudRecord, tombstone) <= 0)
+    if (cloudRecord && compareVersions(cloudRecord, tombstone) <= 0) {
       this.appendChange(tombstone.id, null);
+    }
   }
 
   getChanges(since: string | null): ChangePage {

@@ -93,8 +93,9 @@ export class FakeCloudStore implements CloudStore {
   private subscribeTo(cloud: FakeCloud) {
     this.unsubscribe?.();
     this.unsubscribe = cloud.changeHandlers.add((sender) => {
-      if (this.receivesChangeEvents && this.cloud === cloud && sender !== this)
+      if (this.receivesChangeEvents && this.cloud === cloud && sender !== this) {
         void this.emitChange();
+      }
     });
   }
 }

@@ -1,6 +1,7 @@
 import type { KeyValueStorage } from '../../src/platform/KeyValueStorage';
 
 export class FakeStorage implements KeyValueStorage {
+  readonly maxEntriesPerWrite = 500;
   readonly values: Map<string, string>;
   /** The keys of each successful `setMany` call. */
   readonly writtenKeys: string[][] = [];
@@ -28,8 +29,9 @@ export class FakeStorage implements KeyValueStorage {
   }
 
   private runWrite(write: () => void): Promise<void> {
-    if (this.isWriteFailing)
+    if (this.isWriteFailing) {
       return Promise.reject(new Error('FakeStorage: isWriteFailing is set.'));
+    }
     write();
     return Promise.resolve();
   }

@@ -11,10 +11,17 @@ function parseDataFile(contents: string): Map<string, string> {
   return new Map(v.parse(entriesSchema, Object.entries(data)));
 }
 
+function serializeMember(key: string, value: string): string {
+  return `${JSON.stringify(key)}:${JSON.stringify(value)}`;
+}
+
 /** Keeps all keys in the host's data file, as one JSON object of strings. */
 export class FileStorage implements KeyValueStorage {
-  /** The contents of the file. `null` until it has been read, so that a bad file is never replaced. */
-  private values: ReadonlyMap<string, string> | null = null;
+  /**
+   * The JSON text of each member by key, so that a write serializes only what changed. `null` until
+   * the file has been read, so that a bad file is never replaced.
+   */
+  private members: ReadonlyMap<string, string> | null = null;
   private lastOperation: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly bridge: HostBridge) {}
@@ -22,27 +29,32 @@ export class FileStorage implements KeyValueStorage {
   getAll(): Promise<ReadonlyMap<string, string>> {
     return this.runInOrder(async () => {
       const contents = await this.bridge.sendRequest('readDataFile');
-      this.values = contents === null ? new Map() : parseDataFile(contents);
-      return this.values;
+      const values = parseDataFile(contents ?? '{}');
+      this.members = new Map(
+        Array.from(values, ([key, value]) => [key, serializeMember(key, value)]),
+      );
+      return values;
     });
   }
 
   setMany(entries: ReadonlyMap<string, string>): Promise<void> {
-    return this.updateFile((values) => entries.forEach((value, key) => values.set(key, value)));
+    return this.updateFile((members) =>
+      entries.forEach((value, key) => members.set(key, serializeMember(key, value))),
+    );
   }
 
   removeMany(keys: readonly string[]): Promise<void> {
-    return this.updateFile((values) => keys.forEach((key) => values.delete(key)));
+    return this.updateFile((members) => keys.forEach((key) => members.delete(key)));
   }
 
-  private updateFile(applyChange: (values: Map<string, string>) => void): Promise<void> {
+  private updateFile(applyChange: (members: Map<string, string>) => void): Promise<void> {
     return this.runInOrder(async () => {
-      if (!this.values) throw new Error('The data file must be read before it is written.');
-      const values = new Map(this.values);
-      applyChange(values);
-      const contents = JSON.stringify(Object.fromEntries(values));
+      if (!this.members) throw new Error('The data file must be read before it is written.');
+      const members = new Map(this.members);
+      applyChange(members);
+      const contents = `{${[...members.values()].join(',')}}`;
       await this.bridge.sendRequest('writeDataFile', { contents });
-      this.values = values;
+      this.members = members;
     });
   }
 
