@@ -1,5 +1,12 @@
 import { expect, test } from '@playwright/test';
-import { POPOVER_VIEWPORT, getButton, getCheckbox, getField, openPreview } from './previewActions';
+import {
+  POPOVER_VIEWPORT,
+  addReminder,
+  getButton,
+  getCheckbox,
+  getField,
+  openPreview,
+} from './previewActions';
 
 const FIRST_ROW_TEXT = 'Return the library books';
 
@@ -67,6 +74,12 @@ test('returns from Settings to the quick-add field with Ctrl+N', async ({ page }
   await getButton(page, 'Settings').click();
 
   await page.keyboard.press('Control+n');
+
+  await expect(getField(page, 'New reminder')).toBeFocused();
+});
+
+test('focuses the quick-add field again after Save', async ({ page }) => {
+  await addReminder(page, 'Buy milk');
 
   await expect(getField(page, 'New reminder')).toBeFocused();
 });

@@ -105,7 +105,7 @@ const saveDraft = pressButton('editor.save');
 const openCompleted = [openSettings, pressRow('completed.title')];
 const createStatusState = (query): ScreenState => ({
   query,
-  steps: [openSettings, scrollToText('sync.title')],
+  steps: [openSettings, scrollToText('settings.snooze')],
 });
 const createPopoverState = (...steps): ScreenState => ({
   query: 'density=compact',
@@ -136,6 +136,10 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'list-keyboard-open': {
     query: 'scenario=empty',
     steps: [fillField('quickAdd.label', 'Buy milk'), openKeyboard],
+  },
+  'list-landscape-keyboard-open': {
+    viewport: { width: 844, height: 210 },
+    steps: [fillField('quickAdd.label', 'Buy milk')],
   },
   'list-date-chip': {
     steps: [

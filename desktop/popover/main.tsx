@@ -7,18 +7,11 @@ import { browserServices } from '../web/browserServices';
 import { createKeyCommands } from '../web/createKeyCommands';
 import { WebDateTimePicker } from '../web/WebDateTimePicker';
 import { focusQuickAddOnOpen } from './focusQuickAddOnOpen';
+import { growTextAreas } from './growTextAreas';
 import { logUncaughtErrors } from './logUncaughtErrors';
 import { PopoverApp } from './PopoverApp';
 import { createHostServices } from './services/createHostServices';
 import { startHostUpdates } from './startHostUpdates';
-
-/**
- * WebKit hands an unhandled key back to its window. When Escape has hidden that window, WebKitGTK
- * hands back the next key instead, and the page never receives it.
- */
-function markEscapeAsHandled(event: KeyboardEvent) {
-  if (event.key === 'Escape' && !event.isComposing) event.preventDefault();
-}
 
 async function startPopover() {
   const rootElement = document.getElementById('root');
@@ -26,7 +19,7 @@ async function startPopover() {
 
   const bridge = connectToHost();
   const keyCommands = createKeyCommands(() => void bridge.sendRequest('hidePopover'));
-  window.addEventListener('keydown', markEscapeAsHandled, { capture: true });
+  growTextAreas();
   const services: PlatformServices = {
     ...browserServices,
     ...(await createHostServices(bridge)),

@@ -74,6 +74,8 @@ export function createKeyCommands(onUnhandledDismiss?: () => void): WebKeyComman
       // From here on, Space, Return and Delete act on the selected row.
       if (event.key in ARROW_COMMANDS) target.blur();
     } else if (command === 'dismiss') {
+      // WebKitGTK swallows the next key after an unhandled one that hides its window.
+      event.preventDefault();
       onUnhandledDismiss?.();
     }
   };

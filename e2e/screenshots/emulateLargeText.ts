@@ -13,8 +13,9 @@ export function emulateLargeText(fontScale) {
       fiber = fiber.return
     ) {
       if (fiber.memoizedProps?.allowFontScaling === false) return 1;
-      if (fiber.memoizedProps?.maxFontSizeMultiplier)
+      if (fiber.memoizedProps?.maxFontSizeMultiplier) {
         return fiber.memoizedProps.maxFontSizeMultiplier;
+      }
     }
     return Infinity;
   }

@@ -30,6 +30,7 @@ export function ActionRow(props: ActionRowProps) {
       aria-expanded={isExpanded}
       accessibilityHint={accessibilityHint}
       onPress={onPress}
+      style={styles.row}
       pressedStyle={styles.pressed}
     >
       <IconRow {...rowProps}>

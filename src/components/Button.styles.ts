@@ -12,6 +12,6 @@ export const useStyles = createStylesHook(({ sizes, spacing, radii }) => ({
     padding: spacing.xs,
     borderRadius: radii.card,
   },
-  filled: { paddingHorizontal: spacing.screen },
+  filled: { paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

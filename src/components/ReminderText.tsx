@@ -38,6 +38,8 @@ export function ReminderText(props: ReminderTextProps) {
       color={color}
       numberOfLines={MAX_LINE_COUNT}
       onPress={onPress}
+      // With `onPress`, React Native would announce the whole text as a link.
+      accessibilityRole="text"
       suppressHighlighting
       style={[
         styles.text,

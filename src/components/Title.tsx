@@ -1,6 +1,6 @@
 import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import type { ColorName } from '../theme/colors';
-import { MAX_HEADER_FONT_SCALE } from '../theme/typography';
+import { MAX_FIXED_FONT_SCALE } from '../theme/typography';
 import { Text } from './Text';
 
 interface TitleProps {
@@ -18,7 +18,7 @@ export function Title({ color, children }: TitleProps) {
       color={color}
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
     >
       {children}
     </Text>

@@ -24,6 +24,8 @@ const REGULAR_METRICS = {
     grabber: 36,
     /** Below this window width, titles are smaller and dates shorter. */
     narrowWindow: 375,
+    /** Below this height, as on a phone in landscape with its keyboard, the list has no header. */
+    shortPane: 260,
     listPane: 400,
     dialog: 340,
     message: 320,
@@ -56,6 +58,7 @@ const COMPACT_METRICS: Metrics = {
     swipeAction: 72,
     grabber: 28,
     narrowWindow: 280,
+    shortPane: 0,
     listPane: 360,
     dialog: 280,
     message: 260,

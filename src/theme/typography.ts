@@ -13,8 +13,8 @@ const INTER_FAMILIES = {
 /** Inter has no glyphs for these languages, and their scripts take no letter spacing. */
 const SYSTEM_FONT_LANGUAGES: readonly Language[] = ['ar', 'ja', 'ko', 'zh'];
 
-/** Limits the system's text size in fixed headers, which would otherwise leave no room to scroll. */
-export const MAX_HEADER_FONT_SCALE = 1.3;
+/** Limits the system's text size in parts that cannot grow or scroll, such as headers. */
+export const MAX_FIXED_FONT_SCALE = 1.3;
 
 const INTER_LINE_HEIGHT_RATIO = 1.28;
 const SYSTEM_FONT_LINE_HEIGHT_RATIO = 1.45;

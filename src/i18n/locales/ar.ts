@@ -190,6 +190,7 @@ export const ar: Translation<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> 
   },
   sync: {
     title: 'iCloud',
+    signedOutTitle: 'المزامنة',
     syncNow: 'المزامنة الآن',
     syncedAt: 'تمت المزامنة الساعة {{time}}',
     syncedOn: 'آخر مزامنة: {{date}}',

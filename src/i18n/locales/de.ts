@@ -170,6 +170,7 @@ export const de: Translation<'one' | 'other'> = {
   },
   sync: {
     title: 'iCloud',
+    signedOutTitle: 'Synchronisierung',
     syncNow: 'Jetzt synchronisieren',
     syncedAt: 'Synchronisiert um {{time}}',
     syncedOn: 'Zuletzt synchronisiert: {{date}}',

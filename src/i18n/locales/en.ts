@@ -169,6 +169,8 @@ export const en = {
   },
   sync: {
     title: 'iCloud',
+    /** Android and Linux, which have no iCloud, are always signed out. */
+    signedOutTitle: 'Sync',
     syncNow: 'Sync now',
     syncedAt: 'Synced at {{time}}',
     syncedOn: 'Last synced: {{date}}',

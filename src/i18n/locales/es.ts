@@ -175,6 +175,7 @@ export const es: Translation<'one' | 'many' | 'other'> = {
   },
   sync: {
     title: 'iCloud',
+    signedOutTitle: 'Sincronización',
     syncNow: 'Sincronizar ahora',
     syncedAt: 'Sincronizado a {{time, timePrefix}}',
     syncedOn: 'Última sincronización: {{date}}',

@@ -176,6 +176,7 @@ export const fr: Translation<'one' | 'many' | 'other'> = {
   },
   sync: {
     title: 'iCloud',
+    signedOutTitle: 'Synchronisation',
     syncNow: 'Synchroniser maintenant',
     syncedAt: 'Synchronisé à {{time}}',
     syncedOn: 'Dernière synchronisation\u00a0: {{date}}',

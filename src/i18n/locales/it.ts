@@ -177,6 +177,7 @@ export const it: Translation<'one' | 'many' | 'other'> = {
   },
   sync: {
     title: 'iCloud',
+    signedOutTitle: 'Sincronizzazione',
     syncNow: 'Sincronizza ora',
     syncedAt: 'Sincronizzato {{time, timePrefix}}',
     syncedOn: 'Ultima sincronizzazione: {{date}}',

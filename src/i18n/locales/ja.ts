@@ -171,6 +171,7 @@ export const ja: Translation<'other'> = {
   },
   sync: {
     title: 'iCloud',
+    signedOutTitle: '同期',
     syncNow: '今すぐ同期',
     syncedAt: '{{time}}に同期済み',
     syncedOn: '前回の同期：{{date}}',

@@ -165,6 +165,7 @@ export const ko: Translation<'other'> = {
   },
   sync: {
     title: 'iCloud',
+    signedOutTitle: '동기화',
     syncNow: '지금 동기화',
     syncedAt: '{{time}}에 동기화됨',
     syncedOn: '마지막 동기화: {{date}}',

@@ -176,6 +176,7 @@ export const pt: Translation<'one' | 'many' | 'other'> = {
   },
   sync: {
     title: 'iCloud',
+    signedOutTitle: 'Sincronização',
     syncNow: 'Sincronizar agora',
     syncedAt: 'Sincronizado {{time, timePrefix}}',
     syncedOn: 'Última sincronização: {{date}}',

@@ -173,6 +173,7 @@ export const tr: Translation<'one' | 'other'> = {
   },
   sync: {
     title: 'iCloud',
+    signedOutTitle: 'Eşzamanlama',
     syncNow: 'Şimdi eşzamanla',
     syncedAt: 'Son eşzamanlama: {{time}}',
     syncedOn: 'Son eşzamanlama: {{date}}',

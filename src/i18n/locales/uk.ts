@@ -191,6 +191,7 @@ export const uk: Translation<'one' | 'few' | 'many' | 'other'> = {
   },
   sync: {
     title: 'iCloud',
+    signedOutTitle: 'Синхронізація',
     syncNow: 'Синхронізувати зараз',
     syncedAt: 'Синхронізовано {{time, timePrefix}}',
     syncedOn: 'Остання синхронізація: {{date}}',

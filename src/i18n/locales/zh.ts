@@ -163,6 +163,7 @@ export const zh: Translation<'other'> = {
   },
   sync: {
     title: 'iCloud',
+    signedOutTitle: '同步',
     syncNow: '立即同步',
     syncedAt: '已于{{time}}同步',
     syncedOn: '上次同步：{{date}}',

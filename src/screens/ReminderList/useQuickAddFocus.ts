@@ -4,19 +4,17 @@ import type { TextInput } from 'react-native';
 import { useAppStore } from '../../hooks/useAppStore';
 import { usePlatform } from '../../hooks/usePlatform';
 import { hasUnsavedChanges } from '../../redux/slices/editorSlice';
+import { rowSelected } from '../../redux/slices/listSlice';
 
-/**
- * Returns the ref of the quick-add field, and focuses the field on the `focusQuickAdd` command.
- * It first closes any screen above the list, unless that would put a changed draft at risk.
- */
+/** Returns the ref of the quick-add field, and decides when the field takes the focus. */
 export function useQuickAddFocus() {
   const inputRef = useRef<TextInput>(null);
-  const isFocusPendingRef = useRef(false);
-  const { keyCommands } = usePlatform();
+  const { density, keyCommands } = usePlatform();
   const store = useAppStore();
   const navigation = useNavigation();
   const isListFocused = useIsFocused();
 
+  // The command also closes any screen above the list, unless that holds a changed draft.
   useEffect(
     () =>
       keyCommands.onCommand((command) => {
@@ -24,7 +22,7 @@ export function useQuickAddFocus() {
         if (navigation.isFocused()) {
           inputRef.current?.focus();
         } else if (!hasUnsavedChanges(store.getState().editor)) {
-          isFocusPendingRef.current = true;
+          store.dispatch(rowSelected(null));
           navigation.dispatch(StackActions.popToTop());
         }
         return true;
@@ -32,11 +30,11 @@ export function useQuickAddFocus() {
     [keyCommands, navigation, store],
   );
 
+  // The popover has no on-screen keyboard, so it is ready for the next reminder after each Save.
   useEffect(() => {
-    if (!isListFocused || !isFocusPendingRef.current) return;
-    isFocusPendingRef.current = false;
-    inputRef.current?.focus();
-  }, [isListFocused]);
+    const hasSelectedRow = store.getState().list.selectedId !== null;
+    if (isListFocused && density === 'compact' && !hasSelectedRow) inputRef.current?.focus();
+  }, [density, isListFocused, store]);
 
   return inputRef;
 }

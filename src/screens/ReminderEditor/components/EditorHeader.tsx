@@ -6,7 +6,7 @@ import { isValidText } from '../../../domain/reminder';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { editorClosed } from '../../../redux/slices/editorSlice';
 import { saveDraft } from '../../../redux/thunks/editorThunks';
-import { MAX_HEADER_FONT_SCALE } from '../../../theme/typography';
+import { MAX_FIXED_FONT_SCALE } from '../../../theme/typography';
 import { useStyles } from './EditorHeader.styles';
 
 export function EditorHeader({ title }: { title: string }) {
@@ -20,7 +20,7 @@ export function EditorHeader({ title }: { title: string }) {
         variant="plain"
         color="textMuted"
         label={t('common.cancel')}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         onPress={() => dispatch(editorClosed())}
       />
       <Text
@@ -28,7 +28,7 @@ export function EditorHeader({ title }: { title: string }) {
         variant="sheetTitle"
         numberOfLines={2}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         style={styles.title}
       >
         {title}
@@ -36,7 +36,7 @@ export function EditorHeader({ title }: { title: string }) {
       <Button
         label={t('editor.save')}
         disabled={!canSave}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         onPress={() => void dispatch(saveDraft())}
       />
     </View>

@@ -5,7 +5,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { selectIsDeviceOnly } from '../../../redux/selectors/statusSelectors';
-import { MAX_HEADER_FONT_SCALE } from '../../../theme/typography';
+import { MAX_FIXED_FONT_SCALE } from '../../../theme/typography';
 import { useStyles } from './DeviceOnlyBanner.styles';
 
 export function DeviceOnlyBanner() {
@@ -19,7 +19,7 @@ export function DeviceOnlyBanner() {
       <Text
         variant="caption"
         color="textMuted"
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         style={styles.text}
       >
         {t('list.deviceOnly')}

@@ -15,7 +15,7 @@ import {
   selectDueCount,
   selectToday,
 } from '../../../redux/selectors/listSelectors';
-import { MAX_HEADER_FONT_SCALE } from '../../../theme/typography';
+import { MAX_FIXED_FONT_SCALE } from '../../../theme/typography';
 import { useStyles } from './ListHeader.styles';
 import { ProgressRing } from './ProgressRing';
 
@@ -46,7 +46,7 @@ export function ListHeader() {
       <View style={styles.content}>
         <View style={styles.labels}>
           <Title color="onTint">{formatter.formatWeekday(today)}</Title>
-          <Text variant="body" color="onTint" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          <Text variant="body" color="onTint" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
             {totalCount > 0 ? `${date} · ${status}` : date}
           </Text>
         </View>

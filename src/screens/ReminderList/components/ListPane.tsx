@@ -15,9 +15,10 @@ import { ReminderList } from './ReminderList';
 
 export function ListPane() {
   const styles = useStyles();
-  const { spacing } = useTheme();
+  const { sizes, spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isShort, setIsShort] = useState(false);
   useListKeyCommands();
 
   return (
@@ -27,25 +28,30 @@ export function ListPane() {
       keyboardVerticalOffset={-insets.bottom}
       style={styles.fill}
     >
-      <ListHeader />
-      <ListFilter />
-      <DeviceOnlyBanner />
-      <StorageNotices />
-      <View style={styles.fill}>
-        <ReminderList bottomInset={footerHeight} />
-        <View aria-hidden style={styles.topFade}>
-          <Fade opaqueEdge="top" height={spacing.lg} />
-        </View>
-        <View
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={[styles.footer, { paddingBottom: insets.bottom }]}
-        >
-          <View aria-hidden style={styles.backdrop}>
-            <Fade opaqueEdge="bottom" height={spacing.xxxl} />
-            <View style={styles.backdropFill} />
+      <View
+        onLayout={({ nativeEvent }) => setIsShort(nativeEvent.layout.height < sizes.shortPane)}
+        style={styles.fill}
+      >
+        {isShort ? <View style={{ height: insets.top + spacing.md }} /> : <ListHeader />}
+        <ListFilter />
+        <DeviceOnlyBanner />
+        <StorageNotices />
+        <View style={styles.fill}>
+          <ReminderList bottomInset={footerHeight} />
+          <View aria-hidden style={styles.topFade}>
+            <Fade opaqueEdge="top" height={spacing.lg} />
           </View>
-          <UndoToasts />
-          <QuickAddBar />
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: insets.bottom }]}
+          >
+            <View aria-hidden style={styles.backdrop}>
+              <Fade opaqueEdge="bottom" height={spacing.xxxl} />
+              <View style={styles.backdropFill} />
+            </View>
+            <UndoToasts />
+            <QuickAddBar />
+          </View>
         </View>
       </View>
     </KeyboardAvoidingView>

@@ -10,6 +10,7 @@ export const useStyles = createStylesHook(({ colors, radii, sizes, spacing, stro
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.card,
   },
+  hoveredCard: { borderWidth: strokes.hairline, borderColor: colors.border },
   highlightedCard: { borderWidth: strokes.outline, borderColor: colors.accent },
   pressedCard: { backgroundColor: colors.surfacePressed },
   content: {

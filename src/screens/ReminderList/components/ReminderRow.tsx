@@ -58,7 +58,11 @@ export const ReminderRow = memo(function ReminderRow({ reminder }: { reminder: R
           onAccessibilityAction={({ nativeEvent }) =>
             actions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
           }
-          style={[styles.card, isHighlighted && styles.highlightedCard]}
+          style={[
+            styles.card,
+            isHovered && styles.hoveredCard,
+            isHighlighted && styles.highlightedCard,
+          ]}
           pressedStyle={styles.pressedCard}
         />
         <Checkbox label={text} isChecked={done} isOverdue={isOverdue} onPress={toggleDone} />

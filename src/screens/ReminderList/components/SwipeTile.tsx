@@ -4,6 +4,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useTheme } from '../../../theme/theme';
+import { MAX_FIXED_FONT_SCALE } from '../../../theme/typography';
 import type { RowAction } from '../useRowActions';
 import { useStyles } from './SwipeTile.styles';
 
@@ -30,7 +31,13 @@ export function SwipeTile({ action, progress, onPressed }: SwipeTileProps) {
         style={[styles.tile, { backgroundColor: colors[action.color] }]}
       >
         <Icon icon={action.icon} color="onFill" />
-        <Text variant="tiny" color="onFill" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="tiny"
+          color="onFill"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        >
           {action.tileText}
         </Text>
       </Touchable>

@@ -51,7 +51,7 @@ export function SyncRow() {
     <>
       <ActionRow
         icon={STATUS_ICONS[status]}
-        title={t('sync.title')}
+        title={t(status === 'signedOut' ? 'sync.signedOutTitle' : 'sync.title')}
         detail={isDelayed && lastSyncText ? `${statusText} · ${lastSyncText}` : statusText}
         detailColor={needsAttention ? 'danger' : 'textMuted'}
         hasChevron={false}
