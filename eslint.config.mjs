@@ -63,7 +63,7 @@ function restrictLayerImports(layer, index) {
 export default defineConfig(
   globalIgnores(['**/build/', '**/Pods/', 'coverage/', 'vendor/']),
   js.configs.recommended,
-  { rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' } },
+  { rules: { curly: ['error', 'multi-line'], eqeqeq: 'error', 'no-nested-ternary': 'error' } },
   { files: ['*.{js,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['index.js'], languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } } },
   {

@@ -35,7 +35,7 @@ const HIRAGANA_PATTERN = /[ぁ-ゖ]/g;
 const KATAKANA_OFFSET = 0x60;
 
 /** Removes the differences of case, accent and character width from `text`. */
-export function normalizeText(text: string): string {
+function normalizeText(text: string): string {
   if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')

@@ -24,7 +24,7 @@ export function isJsonObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-export function isIsoDate(value: unknown): boolean {
+function isIsoDate(value: unknown): boolean {
   if (validDates.has(value)) return true;
   if (typeof value !== 'string' || !DATE_PATTERN.test(value)) return false;
   // `Date` turns 30 February into 2 March.

@@ -16,8 +16,9 @@ export function removeSpan(text: string, { start, end }: Span): string {
   const isOpened = OPENING_BRACKET_PATTERN.test(before);
   const isClosed = CLOSING_PUNCTUATION_PATTERN.test(after);
 
-  if (isOpened && isClosed)
+  if (isOpened && isClosed) {
     return removeSpan(text, { start: before.length - 1, end: afterIndex + 1 });
+  }
   if (before === '') return after.replace(CLOSING_PUNCTUATION_PATTERN, '').trimStart();
   if (after === '' || isOpened || isClosed) return before + after;
 

@@ -15,8 +15,9 @@ async function pushThenPull(context: SyncContext) {
 
 /** One sync run: pushes, pulls and purges. A missing zone is created and refilled. */
 export async function exchangeChanges(context: SyncContext) {
-  if (context.reminderAccess.getSyncState().zoneGenerationId === null)
+  if (context.reminderAccess.getSyncState().zoneGenerationId === null) {
     await adoptCurrentZone(context);
+  }
   try {
     await pushThenPull(context);
   } catch (error) {

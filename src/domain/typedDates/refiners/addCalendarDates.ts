@@ -15,8 +15,9 @@ function isDayOnly({ fields }: Fragment): boolean {
 function rewriteFragment(fragment: Fragment): string {
   const { text, fields, position } = fragment;
   // The locales would read the hour in "15 March 20:00" as a year.
-  if (fields.hour !== undefined && (!position || fields.minute !== undefined))
+  if (fields.hour !== undefined && (!position || fields.minute !== undefined)) {
     return maskText(text);
+  }
   // They also miss a day that is spelled out or hyphenated: "premier", "15-го".
   if (isDayOnly(fragment) && /^\D+$|-/.test(text)) {
     return String(fields.day).padStart(text.length, maskText(text));
