@@ -18,7 +18,7 @@ export function createReminderAccess(
   const added = new Set<Reminder>();
   let updateTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function updateStore() {
+  function flushStoreUpdate() {
     clearTimeout(updateTimer);
     updateTimer = undefined;
     if (removed.size === 0 && added.size === 0) return;
@@ -32,7 +32,7 @@ export function createReminderAccess(
     getReminders: () => repository.getReminders(),
     findReminder: (id) => repository.getReminders().get(id)?.reminder,
     getOpenReminders: () => {
-      updateStore();
+      flushStoreUpdate();
       return getState().reminders.open;
     },
     getSyncState: () => repository.getSyncState(),
@@ -44,8 +44,8 @@ export function createReminderAccess(
         else removed.add(reminder);
       }
       for (const reminder of applied.added) added.add(reminder);
-      if (hasMore) updateTimer ??= setTimeout(updateStore, PARTIAL_UPDATE_INTERVAL_MS);
-      else updateStore();
+      if (hasMore) updateTimer ??= setTimeout(flushStoreUpdate, PARTIAL_UPDATE_INTERVAL_MS);
+      else flushStoreUpdate();
 
       const isPersisted = await write;
       const hasChangedContent = applied.removed.length > 0 || applied.added.length > 0;
@@ -53,5 +53,6 @@ export function createReminderAccess(
       dispatch(reminderChangesApplied({ hasChangedContent, hasQueuedChanges }));
       return isPersisted;
     },
+    flushStoreUpdate,
   };
 }

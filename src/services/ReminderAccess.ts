@@ -21,4 +21,6 @@ export interface ReminderAccess {
     changes: ReminderChanges,
     options?: { hasMore?: boolean },
   ) => Promise<boolean>;
+  /** Applies an update that `hasMore` deferred. Call it before acting on the store's reminders. */
+  flushStoreUpdate: () => void;
 }

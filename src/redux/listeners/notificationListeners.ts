@@ -28,9 +28,8 @@ export function startNotificationListeners({
 }: ListenerContext) {
   const { platform, notificationReconciler } = services;
   platform.scheduler.onAction((action) => dispatch(handleNotificationAction(action)));
-  platform.lifecycle.onChange((isActive) => {
-    if (isActive) void dispatch(reconcileNotifications());
-  });
+  // Also on entering the background, where the system can suspend a bulk change before it ends.
+  platform.lifecycle.onChange(() => void dispatch(reconcileNotifications()));
   startListening({
     predicate: (action, state, previousState) =>
       storageLoaded.match(action) ||

@@ -93,8 +93,9 @@ export function moveReminderToTomorrow(id: string): AppThunk<Promise<void>> {
 
 /** Moves the rows of the Overdue section. Reminders that the filter hides stay overdue. */
 export function moveOverdueToToday(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { reminderAccess }) => {
     const { now, nowMs } = dispatch(refreshClock());
+    reminderAccess.flushStoreUpdate();
     const overdue = [...selectListedOverdueReminders(getState())];
     await dispatch(
       applyWithUndo('movedToToday', overdue, (reminder) => moveToToday(reminder, now, nowMs)),

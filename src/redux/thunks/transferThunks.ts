@@ -9,8 +9,9 @@ import { refreshClock } from './clockThunks';
 const SYNC_BEFORE_IMPORT_TIMEOUT_MS = 10_000;
 
 export function exportReminders(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { platform: { fileTransfer, logger } }) => {
+  return async (dispatch, getState, { platform: { fileTransfer, logger }, reminderAccess }) => {
     const { now, nowMs } = dispatch(refreshClock());
+    reminderAccess.flushStoreUpdate();
     const { open, completed } = getState().reminders;
     try {
       const contents = serializeExport([...open, ...completed], nowMs);
