@@ -1,4 +1,4 @@
-import { MINUTE_MS, addDays } from './calendar';
+import { MAX_DATE, MINUTE_MS, addDays } from './calendar';
 import type { ClockTime, IsoDate } from './calendar';
 import type { Clock } from './clock';
 import { countDueBy } from './grouping';
@@ -10,7 +10,6 @@ import { toEpochMs } from './timeZone';
 export const UNTIMED_ALERT_TIME = '09:00';
 /** An open occurrence also alerts for this many later ones, so that missing it silences nothing. */
 const SERIES_ALERT_COUNT = 7;
-const LAST_DATE = '9999-12-31';
 
 export interface Alert {
   reminder: Reminder;
@@ -34,7 +33,7 @@ export function getUpcomingAlerts(
   reminder: Reminder,
   { timeZone, yesterday }: Clock,
   nowMs: number,
-  lastSeriesDate: IsoDate = LAST_DATE,
+  lastSeriesDate: IsoDate = MAX_DATE,
 ): Alert[] {
   const { dueDate, dueTime, snoozedUntil, recurrenceRule: rule } = reminder;
   if (dueDate === null) return [];
@@ -68,7 +67,7 @@ function getLastRelevantDate(open: readonly Reminder[], clock: Clock, alertCount
     // A lead time can move an alert of the next day to before midnight.
     if (futureAlertCount === alertCount) return addDays(dueDate, 1);
   }
-  return LAST_DATE;
+  return MAX_DATE;
 }
 
 /** Returns the earliest `alertCount` alerts of `open`, which is in `compareBySchedule` order. */

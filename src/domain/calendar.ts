@@ -24,6 +24,15 @@ export const DAY_MS = 86_400_000;
 export const ISO_DATE_FORMAT = 'YYYY-MM-DD';
 export const CLOCK_TIME_FORMAT = 'HH:mm';
 
+/** The range of a stored date. It ends early, so that date arithmetic never reaches a fifth digit. */
+export const MIN_DATE: IsoDate = '1000-01-01';
+export const MAX_DATE: IsoDate = '8999-12-31';
+
+export function clampDate(date: IsoDate): IsoDate {
+  if (date < MIN_DATE) return MIN_DATE;
+  return date > MAX_DATE ? MAX_DATE : date;
+}
+
 export function toTimestamp(epochMs: number): Timestamp {
   return new Date(epochMs).toISOString();
 }

@@ -1,6 +1,6 @@
 // The `v5` of react-native-uuid does not follow RFC 9562, so derived ids come from `uuid`.
 import { v5 as createUuidV5 } from 'uuid';
-import { toTimestamp } from './calendar';
+import { MAX_DATE, toTimestamp } from './calendar';
 import type { WallClock } from './calendar';
 import { getNextOccurrence } from './recurrence';
 import { isOpen } from './reminder';
@@ -27,12 +27,14 @@ function createSuccessor(reminder: Reminder, context: CompletionContext): Remind
   const id = getSuccessorId(reminder.id);
   const existing = context.findReminder(id);
   if (existing && !existing.deleted) return null;
+  const occurrence = getNextOccurrence(recurrenceRule, dueDate, context.now);
+  if (occurrence.dueDate > MAX_DATE) return null;
 
   // The oldest possible version, so that it never overwrites a copy edited on another device.
   const createdAt = existing ? toTimestamp(Date.parse(existing.updatedAt) + 1) : reminder.createdAt;
   return {
     ...reminder,
-    ...getNextOccurrence(recurrenceRule, dueDate, context.now),
+    ...occurrence,
     id,
     createdAt,
     updatedAt: createdAt,

@@ -5,6 +5,8 @@ import { isJsonObject } from './reminderSchema';
 import { compareStrings } from './sortedArray';
 
 const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
+/** A year before the last valid timestamp: each change of a future version adds 1 ms. */
+const MAX_IMPORTED_VERSION_TIMESTAMP: Timestamp = '8999-01-01T00:00:00.000Z';
 
 function getVersionTimestamp({ deleted, deletedAt, updatedAt }: Reminder): Timestamp {
   return deleted && deletedAt !== null && deletedAt > updatedAt ? deletedAt : updatedAt;
@@ -41,6 +43,15 @@ export function compareVersions(first: Reminder, second: Reminder): number {
 /** Returns an `updatedAt` that wins over `previous`, even when this device's clock is slow. */
 export function getNextUpdatedAt(previous: Reminder, nowMs: number): Timestamp {
   return toTimestamp(Math.max(nowMs, Date.parse(getVersionTimestamp(previous)) + 1));
+}
+
+/** Keeps every later version of the imported `reminder`, and of its successors, valid. */
+export function clampVersionTimestamps(reminder: Reminder): Reminder {
+  const limit = MAX_IMPORTED_VERSION_TIMESTAMP;
+  let clamped = reminder;
+  if (reminder.createdAt > limit) clamped = { ...clamped, createdAt: limit };
+  if (reminder.updatedAt > limit) clamped = { ...clamped, updatedAt: limit };
+  return clamped;
 }
 
 /** True for a tombstone that is due to be purged. */

@@ -43,6 +43,13 @@ describe('patchDraft', () => {
     });
   });
 
+  it.each([
+    ['0999-12-31', '1000-01-01'],
+    ['9000-01-01', '8999-12-31'],
+  ])('clamps the dueDate %s to %s', (dueDate, expected) => {
+    expect(patchDraft(DRAFT, { dueDate }).dueDate).toBe(expected);
+  });
+
   it('leads to a valid reminder after any sequence of patches', () => {
     const patches = fc.constantFrom(
       { dueDate: null },

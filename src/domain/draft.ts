@@ -1,4 +1,5 @@
 import { UNTIMED_ALERT_TIME } from './alerts';
+import { clampDate } from './calendar';
 import type { ClockTime, IsoDate, WallClock } from './calendar';
 import type { Frequency, RecurrenceRule, Reminder, Schedule } from './reminder';
 import { createReminder, updateReminder } from './reminderEdits';
@@ -21,7 +22,9 @@ export const EMPTY_DRAFT: Draft = {
 export function patchDraft(draft: Draft, patch: Partial<Draft>): Draft {
   const next = { ...draft, ...patch };
   if (next.dueDate === null) return { ...EMPTY_DRAFT, text: next.text };
-  return next.dueTime === null ? { ...next, leadMinutes: 0 } : next;
+  // The native pickers can offer years that a stored reminder cannot have.
+  const dueDate = clampDate(next.dueDate);
+  return { ...next, dueDate, leadMinutes: next.dueTime === null ? 0 : next.leadMinutes };
 }
 
 export function toDraft({ text, dueDate, dueTime, leadMinutes, recurrenceRule }: Reminder): Draft {

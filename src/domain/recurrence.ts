@@ -47,7 +47,7 @@ export function getNextOccurrence(
   rule: RecurrenceRule,
   afterDate: IsoDate,
   now: WallClock,
-): Schedule {
+): Schedule & { dueDate: IsoDate } {
   const { dueTime, leadMinutes } = rule;
   const dueDate = getNextSeriesDate(rule, afterDate < now.date ? addDays(now.date, -1) : afterDate);
   if (!isPastDue({ dueDate, dueTime }, now)) return { dueDate, dueTime, leadMinutes };

@@ -6,6 +6,8 @@ const rule = { frequency: 'daily', startDate: '2027-01-09', dueTime: null, leadM
 
 it.each([
   { dueDate: '2028-02-29' },
+  { dueDate: '1000-01-01' },
+  { dueDate: '8999-12-31' },
   { dueDate: null, dueTime: null },
   { dueTime: '00:00' },
   { dueTime: '23:59', leadMinutes: 60 },
@@ -26,6 +28,8 @@ it.each([
   ['dueDate', '2027-13-01'],
   ['dueDate', '2027-01-00'],
   ['dueDate', '0027-01-09'],
+  ['dueDate', '0999-12-31'],
+  ['dueDate', '9000-01-01'],
   ['dueDate', '9999-12-31'],
   ['dueTime', '9:30'],
   ['dueTime', '24:00'],

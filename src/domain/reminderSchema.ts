@@ -1,4 +1,4 @@
-import { ISO_DATE_FORMAT } from './calendar';
+import { ISO_DATE_FORMAT, MAX_DATE, MIN_DATE } from './calendar';
 import { FREQUENCIES, LEAD_MINUTES, isValidText } from './reminder';
 import type { Reminder } from './reminder';
 
@@ -9,8 +9,7 @@ import type { Reminder } from './reminder';
 const UUID_PATTERN = new RegExp(
   '^xxxxxxxx-xxxx-xxxx-xxxx-xxxxxxxxxxxx$'.replaceAll('x', '[0-9a-f]'),
 );
-/** Stops at the year 8999, so that date arithmetic never reaches a fifth digit. */
-const DATE_PATTERN = /^[1-8]\d\d\d-(?:0[1-9]|1[0-2])-\d\d$/;
+const DATE_PATTERN = /^\d\d\d\d-(?:0[1-9]|1[0-2])-\d\d$/;
 const TIME_PATTERN = /^(?:[01]\d|2[0-3]):[0-5]\d$/;
 const TIMESTAMP_PATTERN = /^\d\d\d\d-\d\d-\d\dT(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d\d\dZ$/;
 
@@ -27,6 +26,7 @@ export function isJsonObject(value: unknown): value is Record<string, unknown> {
 function isIsoDate(value: unknown): boolean {
   if (validDates.has(value)) return true;
   if (typeof value !== 'string' || !DATE_PATTERN.test(value)) return false;
+  if (value < MIN_DATE || value > MAX_DATE) return false;
   // `Date` turns 30 February into 2 March.
   if (new Date(value).getUTCDate() !== Number(value.slice(-2))) return false;
   validDates.add(value);

@@ -1,4 +1,4 @@
-import { compareVersions, getNextUpdatedAt } from '../../domain/conflicts';
+import { clampVersionTimestamps, compareVersions, getNextUpdatedAt } from '../../domain/conflicts';
 import type { Reminder } from '../../domain/reminder';
 import { findInvalidField, isJsonObject, isReminder } from '../../domain/reminderSchema';
 import { splitIntoBatches } from '../../domain/splitIntoBatches';
@@ -51,7 +51,7 @@ async function validateRecords(
     if (isReminder(record) && !record.deleted) {
       const duplicate = remindersById.get(record.id);
       const isNewest = !duplicate || compareVersions(record, duplicate) > 0;
-      if (isNewest) remindersById.set(record.id, record);
+      if (isNewest) remindersById.set(record.id, clampVersionTimestamps(record));
     } else if (invalidRecords.length < MAX_LISTED_INVALID_COUNT) {
       invalidRecords.push({ index, field: record && (findInvalidField(record) ?? 'deleted') });
     }
