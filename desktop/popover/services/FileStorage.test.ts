@@ -56,6 +56,16 @@ describe('writing', () => {
     expect(file.contents).toBe('{"a":"1","b":"3","c":"4"}');
   });
 
+  it('reads back characters that JSON escapes', async () => {
+    const { storage } = createStorage(null);
+    const entries = toMap({ '"a":\\': '"},\n\0\ud83c 🎉' });
+    await storage.getAll();
+
+    await storage.setMany(entries);
+
+    await expect(storage.getAll()).resolves.toEqual(entries);
+  });
+
   it('removes keys', async () => {
     const { storage, file } = createStorage('{"a":"1","b":"2"}');
     await storage.getAll();

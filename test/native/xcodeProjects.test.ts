@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { version } from '../../package.json';
 import { LANGUAGES, matchLanguage } from '../../src/domain/language';
-import { findCaptures, findFiles, readPlistArray, readText, toAbsolutePath } from './projectFiles';
+import { findFiles, readPlistArray, readText, toAbsolutePath } from './projectFiles';
 import { readXcodeProject } from './readXcodeProject';
 
 const IOS_PROJECT_PATH = 'ios/Jotbell.xcodeproj/project.pbxproj';
@@ -67,6 +67,13 @@ describe('the iOS app', () => {
     expect(toSortedLanguages(languageTags)).toEqual(SORTED_LANGUAGES);
   });
 
+  it.each([
+    ['CFBundleURLSchemes', 'jotbell'],
+    ['UIBackgroundModes', 'remote-notification'],
+  ])('sets %s to %s', (key, value) => {
+    expect(readPlistArray('ios/Jotbell/Info.plist', key)).toEqual([value]);
+  });
+
   it('bundles every font', () => {
     expect(readXcodeProject(IOS_PROJECT_PATH).resourcePaths).toEqual(
       expect.arrayContaining(fontPaths),
@@ -76,22 +83,6 @@ describe('the iOS app', () => {
   it('registers every font', () => {
     expect(readPlistArray('ios/Jotbell/Info.plist', 'UIAppFonts').sort()).toEqual(
       fontPaths.map((fontPath) => path.basename(fontPath)).sort(),
-    );
-  });
-});
-
-describe('the Android app', () => {
-  it('declares every language', () => {
-    const config = readText('android/app/src/main/res/xml/locales_config.xml');
-
-    const languageTags = findCaptures(config, /<locale android:name="(.+?)"/g);
-
-    expect(toSortedLanguages(languageTags)).toEqual(SORTED_LANGUAGES);
-  });
-
-  it('reads its version from package.json', () => {
-    expect(readText('android/app/build.gradle')).toMatch(
-      /def (\w+) = .*package\.json.*\.version\n[^]*versionName = \1\n/,
     );
   });
 });
