@@ -24,3 +24,11 @@ export function buildReminder(overrides: Partial<Reminder> = {}): Reminder {
     ...overrides,
   };
 }
+
+export function buildReminders(count: number): Reminder[] {
+  return Array.from({ length: count }, () => buildReminder());
+}
+
+export function buildTombstone(reminder: Reminder, deletedAt = reminder.updatedAt): Reminder {
+  return { ...reminder, deleted: true, deletedAt, updatedAt: deletedAt };
+}

@@ -1,4 +1,4 @@
-import { buildReminder } from '../../test/buildReminder';
+import { buildReminder, buildTombstone } from '../../test/buildReminder';
 import { DAY_MS } from './calendar';
 import { compareVersions, getNextUpdatedAt, isExpiredTombstone } from './conflicts';
 
@@ -7,19 +7,19 @@ const MIDDLE = '2027-01-08T09:00:00.000Z';
 const LATE = '2027-01-08T10:00:00.000Z';
 const REMINDER = buildReminder({ updatedAt: MIDDLE });
 
-function buildTombstone(deletedAt: string, updatedAt = deletedAt) {
-  return { ...REMINDER, deleted: true, deletedAt, updatedAt };
-}
-
 describe('compareVersions', () => {
   it.each([
     ['a newer edit over an older one', { ...REMINDER, text: 'A', updatedAt: LATE }, REMINDER],
-    ['a newer tombstone over an edit', buildTombstone(LATE), REMINDER],
-    ['a tombstone with only a newer deletedAt over an edit', buildTombstone(LATE, EARLY), REMINDER],
-    ['a newer edit over a tombstone', REMINDER, buildTombstone(EARLY)],
+    ['a newer tombstone over an edit', buildTombstone(REMINDER, LATE), REMINDER],
+    [
+      'a tombstone with only a newer deletedAt over an edit',
+      { ...buildTombstone(REMINDER, LATE), updatedAt: EARLY },
+      REMINDER,
+    ],
+    ['a newer edit over a tombstone', REMINDER, buildTombstone(REMINDER, EARLY)],
     [
       'a tombstone over an edit of the same time',
-      buildTombstone(MIDDLE),
+      buildTombstone(REMINDER, MIDDLE),
       { ...REMINDER, createdAt: EARLY },
     ],
     ['the greater JSON of the same time', { ...REMINDER, text: 'b' }, { ...REMINDER, text: 'a' }],
@@ -52,7 +52,10 @@ describe('getNextUpdatedAt', () => {
   });
 
   it('follows a deletedAt that is later than updatedAt', () => {
-    const updatedAt = getNextUpdatedAt(buildTombstone(LATE, EARLY), Date.parse(MIDDLE));
+    const updatedAt = getNextUpdatedAt(
+      { ...buildTombstone(REMINDER, LATE), updatedAt: EARLY },
+      Date.parse(MIDDLE),
+    );
 
     expect(updatedAt).toBe('2027-01-08T10:00:00.001Z');
   });
@@ -60,8 +63,8 @@ describe('getNextUpdatedAt', () => {
 
 describe('isExpiredTombstone', () => {
   it.each([
-    [false, 'a tombstone of exactly 30 days', buildTombstone(MIDDLE), 30 * DAY_MS],
-    [true, 'an older tombstone', buildTombstone(MIDDLE), 30 * DAY_MS + 1],
+    [false, 'a tombstone of exactly 30 days', buildTombstone(REMINDER, MIDDLE), 30 * DAY_MS],
+    [true, 'an older tombstone', buildTombstone(REMINDER, MIDDLE), 30 * DAY_MS + 1],
     [false, 'an old reminder that is not deleted', REMINDER, 365 * DAY_MS],
   ])('is %s for %s', (expected, _title, reminder, ageMs) => {
     expect(isExpiredTombstone(reminder, Date.parse(MIDDLE) + ageMs)).toBe(expected);

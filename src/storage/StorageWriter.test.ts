@@ -1,4 +1,5 @@
 import { FakeStorage } from '../../test/fakes/FakeStorage';
+import { waitForDelay } from '../../test/fakes/waitForDelay';
 import { SYNC_STATE_KEY } from './storageFormat';
 import { StorageWriter } from './StorageWriter';
 
@@ -18,13 +19,9 @@ function buildEntries(count: number): [string, string][] {
   return Array.from({ length: count }, (_value, index) => [`key-${index}`, 'value']);
 }
 
-function waitFor(delayMs: number) {
-  return new Promise<void>((resolve) => setTimeout(resolve, delayMs));
-}
-
 it('starts no write before the previous one has ended', async () => {
   const { storage, writer } = createWriter();
-  const setMany = jest.spyOn(storage, 'setMany').mockImplementationOnce(() => waitFor(1000));
+  const setMany = jest.spyOn(storage, 'setMany').mockImplementationOnce(() => waitForDelay(1000));
   void writer.write(toEntries({ key: 'first' }));
   await jest.advanceTimersByTimeAsync(0);
 
@@ -86,7 +83,7 @@ describe('a failed write', () => {
   it('does not replace a value that was written while it ran', async () => {
     const { storage, writer } = createWriter();
     jest.spyOn(storage, 'setMany').mockImplementationOnce(async () => {
-      await waitFor(1000);
+      await waitForDelay(1000);
       throw WRITE_ERROR;
     });
     void writer.write(toEntries({ key: 'older' }));

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { parseJson } from '../domain/parseJson';
 
-const SyncStateSchema = v.looseObject({
+const syncStateSchema = v.looseObject({
   /** The cloud account that this device syncs with; `null` until the first sync. */
   accountId: v.nullable(v.string()),
   zoneGenerationId: v.nullable(v.string()),
@@ -10,7 +10,7 @@ const SyncStateSchema = v.looseObject({
   isPaused: v.boolean(),
 });
 
-export type SyncState = Readonly<v.InferOutput<typeof SyncStateSchema>>;
+export type SyncState = Readonly<v.InferOutput<typeof syncStateSchema>>;
 
 export const INITIAL_SYNC_STATE: SyncState = {
   accountId: null,
@@ -21,5 +21,5 @@ export const INITIAL_SYNC_STATE: SyncState = {
 
 /** An unreadable value reads as the initial state, from which sync merges everything again. */
 export function parseSyncState(json: string | undefined): SyncState {
-  return v.parse(v.fallback(SyncStateSchema, INITIAL_SYNC_STATE), parseJson(json));
+  return v.parse(v.fallback(syncStateSchema, INITIAL_SYNC_STATE), parseJson(json));
 }

@@ -1,12 +1,12 @@
 import { isReminder } from '../../src/domain/reminderSchema';
 import type { CloudStore } from '../../src/platform/CloudStore';
-import { buildReminder } from '../buildReminder';
+import { buildReminder, buildReminders, buildTombstone } from '../buildReminder';
 import { createCloudKitStoreFixture, createFakeCloudStoreFixture } from './cloudStoreFixtures';
 import type { CloudStoreFixture } from './cloudStoreFixtures';
 
 const ORIGINAL = buildReminder({ updatedAt: '2027-01-01T08:00:00.000Z' });
 const DELETED_AT = '2027-01-02T08:00:00.000Z';
-const TOMBSTONE = { ...ORIGINAL, deleted: true, deletedAt: DELETED_AT, updatedAt: DELETED_AT };
+const TOMBSTONE = buildTombstone(ORIGINAL, DELETED_AT);
 const NEWEST = { ...ORIGINAL, text: 'Edited', updatedAt: '2027-01-03T08:00:00.000Z' };
 const { id } = ORIGINAL;
 
@@ -166,7 +166,7 @@ describe.each([
     });
 
     it('returns each record of a large zone once across its pages', async () => {
-      const reminders = Array.from({ length: 450 }, () => buildReminder());
+      const reminders = buildReminders(450);
       await otherStore.push(reminders);
 
       expect(await pullRecords()).toEqual(reminders);

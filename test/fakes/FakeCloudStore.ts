@@ -4,6 +4,7 @@ import type { Unsubscribe } from '../../src/platform/Unsubscribe';
 import { HandlerList } from '../../src/services/HandlerList';
 import { CloudError } from '../../src/services/sync/CloudError';
 import { FakeCloud } from './FakeCloud';
+import { waitForDelay } from './waitForDelay';
 
 /** One device's connection to a `FakeCloud`. */
 export class FakeCloudStore implements CloudStore {
@@ -84,7 +85,7 @@ export class FakeCloudStore implements CloudStore {
   /** A request goes to the account that is signed in when it is sent. */
   protected async sendRequest<Result>(request: (cloud: FakeCloud) => Result): Promise<Result> {
     const { cloud } = this;
-    if (this.latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, this.latencyMs));
+    if (this.latencyMs > 0) await waitForDelay(this.latencyMs);
     if (this.failure) throw this.failure;
     if (this.isSignedOut) throw new CloudError('signedOut', 'isSignedOut is set.');
     return request(cloud);

@@ -1,4 +1,4 @@
-import { buildReminder } from '../buildReminder';
+import { buildReminder, buildTombstone } from '../buildReminder';
 import { createTestApp } from '../createTestApp';
 import { exportText } from './transferSteps';
 
@@ -6,7 +6,7 @@ async function getExportedReminders(reminders) {
   return JSON.parse(await exportText(await createTestApp({ reminders }))).reminders;
 }
 
-it('writes the format, the version and the time around the reminders', async () => {
+it('writes the header of a version 1 export', async () => {
   const text = await exportText(await createTestApp());
 
   expect(JSON.parse(text)).toEqual({
@@ -32,7 +32,7 @@ it('leaves out the notificationIds of a scheduled reminder', async () => {
 });
 
 it('leaves out tombstones', async () => {
-  const tombstone = buildReminder({ deleted: true, deletedAt: '2027-01-01T08:00:00.000Z' });
+  const tombstone = buildTombstone(buildReminder());
 
   expect(await getExportedReminders([tombstone])).toEqual([]);
 });

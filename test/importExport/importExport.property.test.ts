@@ -55,7 +55,7 @@ const truncatedExportArbitrary = remindersArbitrary
   .map((reminders) => buildExportText(reminders))
   .chain((text) => fc.nat(text.length - 1).map((length) => text.slice(0, length)));
 
-it('returns the same reminders after an export, UTF-8 encoding and an import', async () => {
+it('returns the same reminders after a round trip through a UTF-8 file', async () => {
   const property = fc.asyncProperty(remindersArbitrary, async (reminders) => {
     jest.clearAllTimers();
     const text = await exportText(await createTestApp({ reminders }));

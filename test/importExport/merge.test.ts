@@ -1,5 +1,5 @@
 import { syncNow } from '../../src/redux/thunks/syncThunks';
-import { buildReminder } from '../buildReminder';
+import { buildReminder, buildTombstone } from '../buildReminder';
 import { createTestApp, readStoredReminders } from '../createTestApp';
 import { importFileWith } from './transferSteps';
 
@@ -9,10 +9,6 @@ const FUTURE = '2027-06-01T08:00:00.000Z';
 
 const reminder = buildReminder();
 const newerVersion = { ...reminder, text: 'Newer', updatedAt: LATER };
-
-function buildTombstone(deletedAt: string) {
-  return { ...reminder, deleted: true, deletedAt, updatedAt: deletedAt };
-}
 
 it('adds a new id', async () => {
   const app = await createTestApp();
@@ -68,14 +64,14 @@ it.each([
 it('deletes nothing for a tombstone in the file', async () => {
   const app = await createTestApp({ reminders: [reminder] });
 
-  await importFileWith(app, [buildTombstone(LATER)]);
+  await importFileWith(app, [buildTombstone(reminder, LATER)]);
 
   expect(readStoredReminders(app.storage)).toEqual([reminder]);
 });
 
 describe('an id that exists only as a tombstone', () => {
   it('counts as added', async () => {
-    const app = await createTestApp({ reminders: [buildTombstone(LATER)] });
+    const app = await createTestApp({ reminders: [buildTombstone(reminder, LATER)] });
 
     const { counts } = await importFileWith(app, [reminder]);
 
@@ -86,7 +82,7 @@ describe('an id that exists only as a tombstone', () => {
     [LATER, '2027-01-08T10:00:00.000Z'],
     [FUTURE, '2027-06-01T08:00:00.001Z'],
   ])('deleted at %s gets the updatedAt %s', async (deletedAt, updatedAt) => {
-    const app = await createTestApp({ reminders: [buildTombstone(deletedAt)] });
+    const app = await createTestApp({ reminders: [buildTombstone(reminder, deletedAt)] });
 
     await importFileWith(app, [reminder]);
 
@@ -94,7 +90,7 @@ describe('an id that exists only as a tombstone', () => {
   });
 
   it('keeps an imported updatedAt that is ahead of the clock', async () => {
-    const app = await createTestApp({ reminders: [buildTombstone(LATER)] });
+    const app = await createTestApp({ reminders: [buildTombstone(reminder, LATER)] });
 
     await importFileWith(app, [{ ...reminder, updatedAt: FUTURE }]);
 
@@ -103,7 +99,7 @@ describe('an id that exists only as a tombstone', () => {
 
   it('stays restored when only the cloud had the tombstone', async () => {
     const app = await createTestApp({ reminders: [reminder] });
-    app.cloudStore.cloud.saveRecord(buildTombstone(LATER));
+    app.cloudStore.cloud.saveRecord(buildTombstone(reminder, LATER));
 
     await importFileWith(app, [reminder]);
     await app.store.dispatch(syncNow());

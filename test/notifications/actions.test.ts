@@ -1,4 +1,3 @@
-import { deleteReminder, setReminderDone } from '../../src/redux/thunks/reminderThunks';
 import { buildId } from '../buildReminder';
 import {
   createTestApp,
@@ -10,6 +9,7 @@ import {
 import { FakeLifecycle } from '../fakes/FakeLifecycle';
 import { FakeStorage } from '../fakes/FakeStorage';
 import {
+  CLOSING_CHANGES,
   buildTimedReminder,
   createAlertedApp,
   createSecondDevice,
@@ -116,10 +116,7 @@ describe.each([
     expect(readStoredReminders(storage)).toMatchObject([{ updatedAt: '2027-01-08T11:00:00.000Z' }]);
   });
 
-  it.each([
-    ['deleted', deleteReminder],
-    ['completed', (id) => setReminderDone(id, true)],
-  ])('changes nothing for a %s reminder', async (_state, closeById) => {
+  it.each(CLOSING_CHANGES)('changes nothing for a %s reminder', async (_state, closeById) => {
     const { store, scheduler, storage, reminder, notification } = await createAlertedApp();
     await store.dispatch(closeById(reminder.id));
     const expectedReminders = readStoredReminders(storage);

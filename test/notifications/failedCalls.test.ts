@@ -7,12 +7,12 @@ import {
   relaunchTestApp,
   restartTestApp,
 } from '../createTestApp';
+import { editReminder } from '../editReminder';
 import {
   bringToForeground,
   buildTimedReminder,
   countCalls,
   createAlertedApp,
-  editReminder,
 } from './notificationSteps';
 
 const reminders = ['11:00', '12:00', '13:00'].map((dueTime) => buildTimedReminder({ dueTime }));

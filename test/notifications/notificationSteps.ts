@@ -1,12 +1,15 @@
-import type { Draft } from '../../src/domain/draft';
 import type { Reminder } from '../../src/domain/reminder';
 import type { NotificationActionType } from '../../src/platform/NotificationScheduler';
-import { draftChanged } from '../../src/redux/slices/editorSlice';
-import { openReminder, saveDraft } from '../../src/redux/thunks/editorThunks';
+import { deleteReminder, setReminderDone } from '../../src/redux/thunks/reminderThunks';
 import { buildReminder } from '../buildReminder';
 import { createTestApp, flushPromises, setLocalTime } from '../createTestApp';
 import type { TestApp, TestAppOptions } from '../createTestApp';
-import { FakeCloudStore } from '../fakes/FakeCloudStore';
+import { launchDevice } from '../sync/syncFixtures';
+
+export const CLOSING_CHANGES = [
+  ['completed', (id: string) => setReminderDone(id, true)],
+  ['deleted', deleteReminder],
+];
 
 /** Returns a reminder that is due at 11:00 today, one hour after the tests start. */
 export function buildTimedReminder(overrides: Partial<Reminder> = {}): Reminder {
@@ -23,19 +26,11 @@ export async function createAlertedApp(options: TestAppOptions = {}) {
 }
 
 export function createSecondDevice(app: TestApp) {
-  return createTestApp({ cloudStore: new FakeCloudStore(app.cloudStore.cloud) });
+  return launchDevice(app.cloudStore.cloud);
 }
 
 export async function bringToForeground(app: TestApp) {
   app.lifecycle.setActive(true);
-  await flushPromises();
-}
-
-/** Changes a reminder as the Editor does. */
-export async function editReminder({ store }: TestApp, id: string, patch: Partial<Draft>) {
-  store.dispatch(openReminder(id));
-  store.dispatch(draftChanged(patch));
-  await store.dispatch(saveDraft());
   await flushPromises();
 }
 

@@ -10,11 +10,11 @@ import {
   restartTestApp,
   setLocalTime,
 } from '../createTestApp';
+import { editReminder } from '../editReminder';
 import {
   buildTimedReminder,
   createAlertedApp,
   createSecondDevice,
-  editReminder,
   pressOnLatestNotification,
 } from './notificationSteps';
 

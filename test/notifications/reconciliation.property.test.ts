@@ -15,8 +15,9 @@ import {
   readStoredReminders,
   restartTestApp,
 } from '../createTestApp';
+import { editReminder } from '../editReminder';
 import { getExpectedAlerts } from './getExpectedAlerts';
-import { bringToForeground, editReminder } from './notificationSteps';
+import { bringToForeground } from './notificationSteps';
 
 const WINDOW_SIZE = 50;
 const TIME_ZONES = ['Europe/Berlin', 'America/New_York', 'Asia/Kathmandu', 'Pacific/Kiritimati'];

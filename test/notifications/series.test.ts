@@ -8,10 +8,10 @@ import {
   readStoredReminders,
   setLocalTime,
 } from '../createTestApp';
+import { editReminder } from '../editReminder';
 import {
   bringToForeground,
   buildTimedReminder,
-  editReminder,
   pressOnLatestNotification,
 } from './notificationSteps';
 

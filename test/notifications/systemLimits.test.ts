@@ -3,12 +3,8 @@ import { addReminder, setReminderDone } from '../../src/redux/thunks/reminderThu
 import { buildDraft } from '../buildDraft';
 import { buildReminder } from '../buildReminder';
 import { createTestApp, flushPromises, restartTestApp, setLocalTime } from '../createTestApp';
-import {
-  bringToForeground,
-  buildTimedReminder,
-  countCalls,
-  editReminder,
-} from './notificationSteps';
+import { editReminder } from '../editReminder';
+import { bringToForeground, buildTimedReminder, countCalls } from './notificationSteps';
 
 /** Returns one untimed reminder a day from 9 January. The 50th is on 27 February. */
 function buildConsecutiveReminders(count: number) {
@@ -49,6 +45,17 @@ describe('the window of 50 notifications', () => {
     await flushPromises();
 
     expect(scheduler.getScheduledTimes().at(49)).toBe('2027-02-28T09:00');
+  });
+
+  it('writes at most 3 storage keys for a completion', async () => {
+    const reminders = buildConsecutiveReminders(70);
+    const { store, storage } = await createTestApp({ reminders });
+    storage.writtenKeys.length = 0;
+
+    await store.dispatch(setReminderDone(reminders[0].id, true));
+    await flushPromises();
+
+    expect(new Set(storage.writtenKeys.flat()).size).toBeLessThanOrEqual(3);
   });
 
   it('refills after a delivery', async () => {

@@ -3,7 +3,7 @@ import { saveReminder } from '../../src/redux/thunks/reminderThunks';
 import { resumeSync, syncNow } from '../../src/redux/thunks/syncThunks';
 import { signedOutCloudStore } from '../../src/services/sync/signedOutCloudStore';
 import { createAppStore } from '../../src/redux/createAppStore';
-import { buildReminder } from '../buildReminder';
+import { buildReminder, buildReminders } from '../buildReminder';
 import {
   createTestApp,
   flushPromises,
@@ -15,7 +15,6 @@ import { createFakeServices } from '../fakes/createFakeServices';
 import { FakeCloud } from '../fakes/FakeCloud';
 import { FakeCloudStore } from '../fakes/FakeCloudStore';
 import {
-  buildReminders,
   createCloud,
   createSignedOutDevice,
   createSyncedDevice,

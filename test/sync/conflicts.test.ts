@@ -5,11 +5,11 @@ import { CloudError } from '../../src/services/sync/CloudError';
 import { buildReminder } from '../buildReminder';
 import { readStoredReminders } from '../createTestApp';
 import type { TestApp } from '../createTestApp';
+import { editReminder } from '../editReminder';
 import {
   createSyncedDevice,
   createSyncedPair,
   disconnectDevices,
-  editReminder,
   getOpenTexts,
   reconnectDevices,
   syncDevices,

@@ -1,5 +1,4 @@
-import { addDays } from '../../src/domain/calendar';
-import { MINUTE_MS } from '../../src/domain/calendar';
+import { MINUTE_MS, addDays } from '../../src/domain/calendar';
 import { createTombstone, updateReminder } from '../../src/domain/reminderEdits';
 import { deleteReminder, setReminderDone } from '../../src/redux/thunks/reminderThunks';
 import { buildReminder } from '../buildReminder';
@@ -9,13 +8,13 @@ import {
   readStoredReminders,
   relaunchTestApp,
 } from '../createTestApp';
+import { editReminder } from '../editReminder';
 import { FakeLifecycle } from '../fakes/FakeLifecycle';
 import {
   createSignedOutDevice,
   createSyncedDevice,
   createSyncedPair,
   disconnectDevices,
-  editReminder,
   syncDevices,
 } from './syncFixtures';
 

@@ -2,14 +2,13 @@ import { DAY_MS } from '../../src/domain/calendar';
 import { updateReminder } from '../../src/domain/reminderEdits';
 import { addReminder } from '../../src/redux/thunks/reminderThunks';
 import { buildDraft } from '../buildDraft';
-import { buildReminder } from '../buildReminder';
+import { buildReminder, buildReminders } from '../buildReminder';
 import { readStoredReminders, restartTestApp } from '../createTestApp';
+import { editReminder } from '../editReminder';
 import {
-  buildReminders,
   createCloud,
   createSyncedDevice,
   createSyncedPair,
-  editReminder,
   getCloudTexts,
   getOpenTexts,
   launchDevice,

@@ -1,16 +1,15 @@
 import { addReminder, saveReminder } from '../../src/redux/thunks/reminderThunks';
 import { CloudError } from '../../src/services/sync/CloudError';
 import { buildDraft } from '../buildDraft';
-import { buildReminder } from '../buildReminder';
+import { buildReminder, buildReminders } from '../buildReminder';
 import { createTestApp, restartTestApp } from '../createTestApp';
 import type { TestApp } from '../createTestApp';
+import { editReminder } from '../editReminder';
 import { FakeCloudStore } from '../fakes/FakeCloudStore';
 import {
-  buildReminders,
   createCloud,
   createSyncedDevice,
   disconnectDevices,
-  editReminder,
   getOpenTexts,
   getQueuedIds,
   getSyncStatus,

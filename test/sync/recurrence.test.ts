@@ -2,10 +2,10 @@ import { getSuccessorId } from '../../src/domain/completion';
 import { deleteReminder, setReminderDone } from '../../src/redux/thunks/reminderThunks';
 import { buildReminder } from '../buildReminder';
 import type { TestApp } from '../createTestApp';
+import { editReminder } from '../editReminder';
 import {
   createSyncedPair,
   disconnectDevices,
-  editReminder,
   getOpenTexts,
   reconnectDevices,
   skipDays,

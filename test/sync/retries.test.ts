@@ -3,16 +3,15 @@ import { createTombstone } from '../../src/domain/reminderEdits';
 import { saveReminder } from '../../src/redux/thunks/reminderThunks';
 import { syncNow } from '../../src/redux/thunks/syncThunks';
 import { CloudError } from '../../src/services/sync/CloudError';
-import { buildReminder } from '../buildReminder';
+import { buildReminder, buildReminders } from '../buildReminder';
 import { createTestApp } from '../createTestApp';
 import type { TestApp } from '../createTestApp';
+import { editReminder } from '../editReminder';
 import { FakeCloudStore } from '../fakes/FakeCloudStore';
 import {
-  buildReminders,
   createCloud,
   createSyncedDevice,
   disconnectDevices,
-  editReminder,
   getCloudTexts,
   getOpenTexts,
   getQueuedIds,

@@ -1,18 +1,10 @@
 import { DAY_MS } from '../../src/domain/calendar';
-import type { Draft } from '../../src/domain/draft';
 import type { Reminder } from '../../src/domain/reminder';
-import { draftChanged } from '../../src/redux/slices/editorSlice';
-import { openReminder, saveDraft } from '../../src/redux/thunks/editorThunks';
 import { syncNow } from '../../src/redux/thunks/syncThunks';
-import { buildReminder } from '../buildReminder';
 import { createTestApp, flushPromises, readStoredRecords } from '../createTestApp';
 import type { TestApp, TestAppOptions } from '../createTestApp';
 import { FakeCloud } from '../fakes/FakeCloud';
 import { FakeCloudStore } from '../fakes/FakeCloudStore';
-
-export function buildReminders(count: number): Reminder[] {
-  return Array.from({ length: count }, () => buildReminder());
-}
 
 /** Returns the cloud of an account whose zone holds `records`. */
 export function createCloud(records: readonly Reminder[] = [], accountId?: string): FakeCloud {
@@ -64,12 +56,6 @@ export async function reconnectDevices(...devices: TestApp[]) {
     connectivity.emitReconnect();
     await flushPromises();
   }
-}
-
-export async function editReminder({ store }: TestApp, id: string, patch: Partial<Draft>) {
-  store.dispatch(openReminder(id));
-  store.dispatch(draftChanged(patch));
-  await store.dispatch(saveDraft());
 }
 
 /** Moves the clock without running timers. */

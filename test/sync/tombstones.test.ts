@@ -4,13 +4,13 @@ import { resumeSync } from '../../src/redux/thunks/syncThunks';
 import { buildReminder } from '../buildReminder';
 import { readStoredReminders } from '../createTestApp';
 import type { TestApp } from '../createTestApp';
+import { editReminder } from '../editReminder';
 import {
   createCloud,
   createSignedOutDevice,
   createSyncedDevice,
   createSyncedPair,
   disconnectDevices,
-  editReminder,
   getOpenTexts,
   getQueuedIds,
   reconnectDevices,

@@ -19,7 +19,7 @@ function fitsInTitle(text: string): boolean {
   return width <= MAX_TITLE_WIDTH && !text.includes('\n');
 }
 
-/** Both systems truncate a title and expand only the body, so a long title trades places with it. */
+/** Both systems truncate a title and expand only the body, so a long `title` is swapped with it. */
 function arrangeText({ title, body }: ReminderNotification) {
   return fitsInTitle(title) ? { title, body } : { title: body, body: title };
 }

@@ -1,12 +1,12 @@
 import { buildDraft } from '../../../test/buildDraft';
-import { buildReminder } from '../../../test/buildReminder';
+import { buildReminder, buildTombstone } from '../../../test/buildReminder';
 import { createTestApp, readStoredReminders } from '../../../test/createTestApp';
 import { draftChanged } from '../slices/editorSlice';
 import { filterTextChanged } from '../slices/listSlice';
 import { openNewReminder, openReminder, saveDraft } from './editorThunks';
 
 const PARCEL = buildReminder({ text: 'Parcel' });
-const TOMBSTONE = { ...PARCEL, deleted: true, deletedAt: PARCEL.updatedAt };
+const TOMBSTONE = buildTombstone(PARCEL);
 
 async function openParcel() {
   const app = await createTestApp({ reminders: [PARCEL] });

@@ -1,4 +1,4 @@
-import { buildReminder } from '../../../test/buildReminder';
+import { buildReminder, buildTombstone } from '../../../test/buildReminder';
 import { createTestApp, readStoredReminders, setLocalTime } from '../../../test/createTestApp';
 import { filterTextChanged } from '../slices/listSlice';
 import {
@@ -17,7 +17,7 @@ it.each([
   ['moveReminderToTomorrow', moveReminderToTomorrow(PARCEL.id)],
   ['deleteReminder', deleteReminder(PARCEL.id)],
 ])('leaves a tombstone unchanged in %s', async (_name, thunk) => {
-  const tombstone = { ...PARCEL, deleted: true, deletedAt: PARCEL.updatedAt };
+  const tombstone = buildTombstone(PARCEL);
   const { store, storage } = await createTestApp({ reminders: [tombstone] });
 
   await store.dispatch(thunk);

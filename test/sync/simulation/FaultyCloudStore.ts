@@ -2,11 +2,8 @@ import type { ChangePage } from '../../../src/platform/CloudStore';
 import { CloudError } from '../../../src/services/sync/CloudError';
 import type { FakeCloud } from '../../fakes/FakeCloud';
 import { FakeCloudStore } from '../../fakes/FakeCloudStore';
+import { waitForDelay } from '../../fakes/waitForDelay';
 import type { CallFault } from './scenarioArbitrary';
-
-function waitFor(delayMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, delayMs));
-}
 
 /** A `FakeCloudStore` that applies one fault to each of its next calls. */
 export class FaultyCloudStore extends FakeCloudStore {
@@ -44,14 +41,14 @@ export class FaultyCloudStore extends FakeCloudStore {
 
     switch (fault.type) {
       case 'delayRequest':
-        return waitFor(fault.delayMs).then(deliverRequest);
+        return waitForDelay(fault.delayMs).then(deliverRequest);
       case 'delayResponse':
-        return deliverRequest().finally(() => waitFor(fault.delayMs));
+        return deliverRequest().finally(() => waitForDelay(fault.delayMs));
       case 'loseResponse':
         await deliverRequest();
         throw new CloudError('unavailable', 'The response was lost.');
       case 'duplicateRequest':
-        void Promise.allSettled([waitFor(fault.delayMs).then(deliverRequest)]);
+        void Promise.allSettled([waitForDelay(fault.delayMs).then(deliverRequest)]);
         return deliverRequest();
       case 'expireTokens':
         this.ownCloud.expireTokens();

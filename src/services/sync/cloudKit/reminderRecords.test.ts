@@ -1,4 +1,4 @@
-import { buildReminder } from '../../../../test/buildReminder';
+import { buildReminder, buildTombstone } from '../../../../test/buildReminder';
 import { FakeCloudKitClient } from '../../../../test/fakes/FakeCloudKitClient';
 import { parseJson } from '../../../domain/parseJson';
 import type { Reminder } from '../../../domain/reminder';
@@ -8,7 +8,7 @@ import { deleteTombstones, saveReminders } from './reminderRecords';
 const OLDER = buildReminder({ updatedAt: '2027-01-01T08:00:00.000Z' });
 const LOCAL = { ...OLDER, updatedAt: '2027-01-02T08:00:00.000Z' };
 const NEWER = { ...OLDER, updatedAt: '2027-01-03T08:00:00.000Z' };
-const TOMBSTONE = { ...LOCAL, deleted: true, deletedAt: LOCAL.updatedAt };
+const TOMBSTONE = buildTombstone(LOCAL);
 const { id } = LOCAL;
 
 let client: FakeCloudKitClient;
