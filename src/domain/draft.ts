@@ -22,7 +22,7 @@ export const EMPTY_DRAFT: Draft = {
 export function patchDraft(draft: Draft, patch: Partial<Draft>): Draft {
   const next = { ...draft, ...patch };
   if (next.dueDate === null) return { ...EMPTY_DRAFT, text: next.text };
-  // The native pickers can offer years that a stored reminder cannot have.
+  // A native picker or a typed date can give a year that a stored reminder cannot have.
   const dueDate = clampDate(next.dueDate);
   return { ...next, dueDate, leadMinutes: next.dueTime === null ? 0 : next.leadMinutes };
 }

@@ -5,6 +5,7 @@ import { isJsonObject, isTimestamp } from '../../domain/reminderSchema';
 
 const CANONICAL_TIME_LENGTH = 'HH:mm'.length;
 const CANONICAL_TIMESTAMP_LENGTH = 'YYYY-MM-DDTHH:mm:ss.sssZ'.length;
+const TIME_SEPARATOR_INDEX = 'YYYY-MM-DD'.length;
 const TIME_PATTERN = /^(\d{1,2}:\d\d)(?::00)?$/;
 /** A timestamp without an offset is ambiguous, so it does not match. */
 const TIMESTAMP_PATTERN =
@@ -18,7 +19,9 @@ function normalizeTime(value: unknown): unknown {
 function normalizeTimestamp(value: unknown): unknown {
   if (typeof value !== 'string') return value ?? null;
   const isCanonical =
-    value.length === CANONICAL_TIMESTAMP_LENGTH && value.endsWith('Z') && value.includes('T');
+    value.length === CANONICAL_TIMESTAMP_LENGTH &&
+    value[TIME_SEPARATOR_INDEX] === 'T' &&
+    value[CANONICAL_TIMESTAMP_LENGTH - 1] === 'Z';
   if (isCanonical) return value;
   const match = TIMESTAMP_PATTERN.exec(value);
   if (!match) return value;
