@@ -5,6 +5,7 @@ import {
   getButton,
   getCheckbox,
   getField,
+  importFile,
   openPreview,
 } from './previewActions';
 
@@ -98,4 +99,15 @@ test('deletes a row with the button that appears on hover', async ({ page }) => 
   await getButton(page, 'Delete').click();
 
   await expect(getCheckbox(page, FIRST_ROW_TEXT)).toBeHidden();
+});
+
+test('focuses the first button of a dialog', async ({ page }) => {
+  await getButton(page, 'Settings').click();
+
+  await importFile(
+    getButton(page, 'Import'),
+    '{"format":"reminders-export","version":1,"reminders":[]}',
+  );
+
+  await expect(getButton(page, 'OK')).toBeFocused();
 });

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useEffect, useRef } from 'react';
 import type { ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useKeyCommands } from '../hooks/useKeyCommands';
 import { DURATIONS_MS } from '../theme/effects';
@@ -12,7 +12,11 @@ import { useStyles } from './Dialog.styles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const ENTERING_ANIMATION = FadeIn.duration(DURATIONS_MS.short);
+/** In the popover, `entering` hides a view for its first frame, so its button cannot be focused. */
+const FADE_ANIMATION = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: DURATIONS_MS.short,
+} as const;
 
 interface DialogProps {
   icon: LucideIcon;
@@ -33,6 +37,7 @@ interface DialogProps {
 export function Dialog(props: DialogProps) {
   const { icon, title, message, isError = false, buttons, onDismiss, children } = props;
   const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
   const firstButtonRef = useRef<View>(null);
 
   useAnnouncement(title);
@@ -46,7 +51,7 @@ export function Dialog(props: DialogProps) {
   }, [title]);
 
   return (
-    <Animated.View entering={ENTERING_ANIMATION} style={styles.scrim}>
+    <Animated.View style={[styles.scrim, !isMotionReduced && FADE_ANIMATION]}>
       <ScrollView contentContainerStyle={styles.scrollContent} alwaysBounceVertical={false}>
         <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
           <View style={[styles.iconCircle, isError && styles.errorIconCircle]}>
