@@ -40,6 +40,8 @@ export function ReminderText(props: ReminderTextProps) {
       onPress={onPress}
       // With `onPress`, React Native would announce the whole text as a link.
       accessibilityRole="text"
+      // The control that shares `onPress` already says the text, so only links need this stop.
+      accessible={!onPress || segments.some(({ url }) => url !== null)}
       suppressHighlighting
       style={[
         styles.text,

@@ -173,3 +173,17 @@ describe('a link in a row', () => {
     expect(getScreenTitle()).toBe('Friday');
   });
 });
+
+describe('the text of a row', () => {
+  it('is no screen reader stop, because the checkbox says it', async () => {
+    await renderList({ text: 'Parcel' });
+
+    expect(screen.getByText('Parcel')).toHaveProp('accessible', false);
+  });
+
+  it('is a screen reader stop when it has a link', async () => {
+    await renderList({ text: 'Pay at example.com' });
+
+    expect(screen.getByText('Pay at example.com')).toHaveProp('accessible', true);
+  });
+});
