@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { buildReminder } from '../buildReminder';
 import { renderApp } from '../renderApp';
 import { getListOutline, sortByCellIndex } from './screenQueries';
@@ -95,4 +96,13 @@ it('brings a deleted reminder back under its day with Undo', async () => {
   await pressControl('button', 'Undo');
 
   expect(getCompletedOutline()).toEqual(['# Yesterday', 'Form']);
+});
+
+it('dismisses the keyboard, which would cover Undo, on Delete', async () => {
+  await openCompleted([FORM]);
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressControl('button', 'Delete Form');
+
+  expect(dismissSpy).toHaveBeenCalledTimes(1);
 });

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { ReminderText } from '../../../components/ReminderText';
 import { Text } from '../../../components/Text';
@@ -41,7 +41,11 @@ export const CompletedRow = memo(function CompletedRow({ reminder }: { reminder:
         icon={Trash}
         color="textMuted"
         label={t('completed.delete', { text })}
-        onPress={() => void dispatch(deleteReminder(id))}
+        onPress={() => {
+          // The filter's keyboard would cover the Undo toast.
+          Keyboard.dismiss();
+          void dispatch(deleteReminder(id));
+        }}
       />
     </View>
   );
