@@ -29,6 +29,8 @@ export function getCheckbox(page: Page, name: string): Locator {
 export async function addReminder(page: Page, text: string) {
   await getField(page, 'New reminder').fill(text);
   await page.keyboard.press('Enter');
+  // A submitted field blurs itself in a zero-delay timer, which a scripted key press can precede.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
   await getField(page, 'Reminder text').press('Enter');
   await getField(page, 'New reminder').waitFor();
 }
