@@ -49,6 +49,40 @@ test('closes a swiped row when another is swiped', async ({ page }) => {
   await expect(getCheckbox(page, TEXT)).toBeInViewport({ ratio: 1 });
 });
 
+test('closes a swiped row when the list scrolls', async ({ page }) => {
+  await openPreview(page);
+  await swipeRow(page.getByText(TEXT), -120);
+
+  await page.getByRole('heading', { name: 'Today' }).hover();
+  await page.mouse.wheel(0, 60);
+
+  await expect(getCheckbox(page, TEXT)).toBeInViewport({ ratio: 1 });
+});
+
+test('closes a swiped row when the Editor opens', async ({ page }) => {
+  await openPreview(page);
+  await swipeRow(page.getByText(TEXT), -120);
+
+  await page.getByText('Call the plumber').click();
+  await getButton(page, 'Cancel').click();
+
+  await expect(getCheckbox(page, TEXT)).toBeInViewport({ ratio: 1 });
+});
+
+test('fades a deleted row out', async ({ page }) => {
+  await openPreview(page);
+  await swipeRow(page.getByText(TEXT), -120);
+  const animatedTexts = await page.evaluateHandle(() => {
+    const texts = [];
+    document.addEventListener('animationstart', ({ target }) => texts.push(target.textContent));
+    return texts;
+  });
+
+  await getButton(page, 'Delete').click();
+
+  await expect.poll(() => animatedTexts.jsonValue()).toContainEqual(expect.stringContaining(TEXT));
+});
+
 test.describe('in Arabic', () => {
   test.use({ locale: 'ar' });
 

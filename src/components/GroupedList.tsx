@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { getListItemKey, isSection } from '../domain/listItems';
 import type { ListItem } from '../domain/listItems';
+import { useLayoutGapRecovery } from '../hooks/useLayoutGapRecovery';
 import { EmptyState } from './EmptyState';
 
 /** Anchoring would scroll along with a row that moves, and hide a section added at the top. */
@@ -27,10 +28,17 @@ interface GroupedListProps extends FlashListProps<ListItem> {
 
 /** A filtered list of section headers and reminders. */
 export function GroupedList(props: GroupedListProps) {
-  const { listRef, filterText, bottomInset, emptyState, ...listProps } = props;
+  const { listRef, filterText, bottomInset, emptyState, onScroll, ...listProps } = props;
   const { t } = useTranslation();
 
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filterText, listRef]);
+  const renderIfInGap = useLayoutGapRecovery(listRef);
+  const previousFilterTextRef = useRef(filterText);
+
+  useEffect(() => {
+    if (filterText === previousFilterTextRef.current) return;
+    previousFilterTextRef.current = filterText;
+    listRef.current?.scrollToTop({ animated: false });
+  }, [filterText, listRef]);
 
   const noMatchState = (
     <EmptyState
@@ -47,6 +55,10 @@ export function GroupedList(props: GroupedListProps) {
       getItemType={getItemType}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
+      onScroll={(event) => {
+        onScroll?.(event);
+        renderIfInGap();
+      }}
       onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
       ListEmptyComponent={filterText.trim() === '' ? emptyState : noMatchState}

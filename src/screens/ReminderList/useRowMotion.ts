@@ -2,33 +2,44 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useState } from 'react';
 import type { RefObject } from 'react';
 import type { ListItem } from '../../domain/listItems';
-import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectSections } from '../../redux/selectors/listSelectors';
 import { ROW_MOTION } from './components/AnimatedCell';
 
-/** Enables row motion from a change of reminders until the motion ends or the list scrolls. */
+/**
+ * Enables row motion from a change of reminders until the motion ends or the list scrolls.
+ * `sections` gets that change one render later, because a cell needs its exiting animation in the
+ * render before the one that removes it.
+ */
 export function useRowMotion(listRef: RefObject<FlashListRef<ListItem> | null>) {
-  const store = useAppStore();
   const reminders = useAppSelector((state) => state.reminders);
+  const latestSections = useAppSelector(selectSections);
+  const [listedReminders, setListedReminders] = useState(reminders);
   const [settledReminders, setSettledReminders] = useState(reminders);
-
-  // FlashList must hear of the change before it renders, or it recycles the cells that should move.
-  useEffect(
-    () =>
-      store.subscribe(() => {
-        if (store.getState().reminders === reminders) return;
-        listRef.current?.prepareForLayoutAnimationRender();
-      }),
-    [listRef, reminders, store],
-  );
+  const [sections, setSections] = useState(latestSections);
+  const areSectionsStale = reminders !== listedReminders;
+  if (!areSectionsStale && sections !== latestSections) setSections(latestSections);
 
   useEffect(() => {
-    if (reminders === settledReminders) return;
+    if (!areSectionsStale) return;
+    const timer = setTimeout(() => {
+      // Without this call, FlashList recycles the cells that should move.
+      listRef.current?.prepareForLayoutAnimationRender();
+      setListedReminders(reminders);
+    }, 0);
+    return () => clearTimeout(timer);
+  }, [areSectionsStale, listRef, reminders]);
+
+  useEffect(() => {
+    if (areSectionsStale || reminders === settledReminders) return;
     const motionMs = ROW_MOTION.delayMs + ROW_MOTION.durationMs;
     const timer = setTimeout(() => setSettledReminders(reminders), motionMs);
     return () => clearTimeout(timer);
-  }, [reminders, settledReminders]);
+  }, [areSectionsStale, reminders, settledReminders]);
 
   return {
+    sections,
+    areSectionsStale,
     isRowMotionEnabled: reminders !== settledReminders,
     stopRowMotion: () => setSettledReminders(reminders),
   };

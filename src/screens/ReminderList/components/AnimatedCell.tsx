@@ -10,7 +10,7 @@ export const ROW_MOTION = { delayMs: DURATIONS_MS.short, durationMs: DURATIONS_M
 const NO_MOTION = { delayMs: 0, durationMs: 0 };
 
 const ENTERING_ANIMATION = FadeInDown.delay(ROW_MOTION.delayMs).duration(ROW_MOTION.durationMs);
-const EXITING_ANIMATION = FadeOut.duration(ROW_MOTION.delayMs);
+const EXITING_ANIMATION = FadeOut.delay(ROW_MOTION.delayMs / 2).duration(ROW_MOTION.delayMs);
 
 /** True just after reminders change. At other times a cell moves only because it is recycled. */
 export const RowMotionContext = createContext(false);

@@ -9,11 +9,11 @@ import { isSection } from '../../../domain/listItems';
 import type { ListItem } from '../../../domain/listItems';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { useFilteredItems } from '../../../hooks/useFilteredItems';
-import { selectSections } from '../../../redux/selectors/listSelectors';
 import { syncNow } from '../../../redux/thunks/syncThunks';
 import { useTheme } from '../../../theme/theme';
 import { useRowMotion } from '../useRowMotion';
 import { useScrollTarget } from '../useScrollTarget';
+import { useSwipeDismissal } from '../useSwipeDismissal';
 import { AnimatedCell, RowMotionContext } from './AnimatedCell';
 import { DueSectionHeader } from './DueSectionHeader';
 import { ReminderRow } from './ReminderRow';
@@ -27,16 +27,23 @@ export function ReminderList({ bottomInset }: { bottomInset: number }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
-  const sections = useAppSelector(selectSections);
-  const { items, filterText } = useFilteredItems(
-    sections,
-    useAppSelector((state) => state.list.filterText),
-  );
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef<FlashListRef<ListItem>>(null);
-  const { isRowMotionEnabled, stopRowMotion } = useRowMotion(listRef);
-  useScrollTarget(listRef, items, bottomInset);
+  const { sections, areSectionsStale, isRowMotionEnabled, stopRowMotion } = useRowMotion(listRef);
+  const typedText = useAppSelector((state) => state.list.filterText);
+  const { items, filterText } = useFilteredItems(sections, typedText);
+  const { listKey, initialScrollIndex } = useScrollTarget(listRef, {
+    items,
+    areItemsStale: areSectionsStale || filterText !== typedText,
+    bottomInset,
+    onBeforeScroll: stopRowMotion,
+  });
+  const closeSwipedRow = useSwipeDismissal();
+  const [isRefreshing, setIsRefreshing] = useState(false);
 
+  const handleScroll = () => {
+    stopRowMotion();
+    closeSwipedRow();
+  };
   const handleRefresh = async () => {
     setIsRefreshing(true);
     await dispatch(syncNow());
@@ -46,13 +53,15 @@ export function ReminderList({ bottomInset }: { bottomInset: number }) {
   return (
     <RowMotionContext value={isRowMotionEnabled}>
       <GroupedList
+        key={listKey}
         listRef={listRef}
+        initialScrollIndex={initialScrollIndex}
         data={items}
         renderItem={renderItem}
         filterText={filterText}
         bottomInset={bottomInset}
         CellRendererComponent={AnimatedCell}
-        onScroll={stopRowMotion}
+        onScroll={handleScroll}
         emptyState={
           <EmptyState
             icon={BellRing}

@@ -30,6 +30,8 @@ export const ReminderRow = memo(function ReminderRow({ reminder }: { reminder: R
   // A swiped row ignores presses: with a mouse, the end of the drag is also a click.
   const isSwiped = useAppSelector((state) => state.list.swipedId === id);
   const [isHovered, setIsHovered] = useRecyclingState(false, [id]);
+  // A row that moves out of the rendered range unmounts without receiving its new `done`.
+  const [isChecked, setIsChecked] = useRecyclingState(done, [reminder]);
   const actions = useRowActions(reminder);
 
   const openEditor = () => {
@@ -38,7 +40,8 @@ export const ReminderRow = memo(function ReminderRow({ reminder }: { reminder: R
   const toggleDone = () => {
     if (isSwiped) return;
     haptics.playTick();
-    void dispatch(setReminderDone(id, !done));
+    setIsChecked(!isChecked, true);
+    void dispatch(setReminderDone(id, !isChecked));
   };
   const openColor = isOverdue ? 'danger' : 'text';
 
@@ -65,7 +68,7 @@ export const ReminderRow = memo(function ReminderRow({ reminder }: { reminder: R
           ]}
           pressedStyle={styles.pressedCard}
         />
-        <Checkbox label={text} isChecked={done} isOverdue={isOverdue} onPress={toggleDone} />
+        <Checkbox label={text} isChecked={isChecked} isOverdue={isOverdue} onPress={toggleDone} />
         <View style={styles.content}>
           <View style={styles.labels}>
             <ReminderText

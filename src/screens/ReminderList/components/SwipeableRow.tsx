@@ -38,6 +38,7 @@ export function SwipeableRow({ reminderId, isSwiped, actions, children }: Swipea
     };
   }, [dispatch, isSwiped, reminderId]);
 
+  const startSwipe = () => dispatch(swipeStarted(reminderId));
   const endSwipe = () => dispatch(swipeEnded(reminderId));
   const createSideRenderer = (name: RowAction['name']) => {
     const action = actions.find((candidate) => candidate.name === name);
@@ -55,7 +56,9 @@ export function SwipeableRow({ reminderId, isSwiped, actions, children }: Swipea
       ref={swipeableRef}
       renderLeftActions={createSideRenderer(direction === 'rtl' ? 'delete' : 'tomorrow')}
       renderRightActions={createSideRenderer(direction === 'rtl' ? 'tomorrow' : 'delete')}
-      onSwipeableOpenStartDrag={() => dispatch(swipeStarted(reminderId))}
+      onSwipeableOpenStartDrag={startSwipe}
+      // A scroll event during the drag ends the swipe, so the release starts it again.
+      onSwipeableWillOpen={startSwipe}
       onSwipeableClose={endSwipe}
       overshootFriction={8}
       enableTrackpadTwoFingerGesture
