@@ -41,9 +41,10 @@ export class StorageWriter {
     private readonly onResult: (result: WriteResult) => void,
   ) {}
 
-  /** Resolves to true once `entries` are stored, and to false when they are still pending. */
+  /** Takes ownership of `entries`. Resolves to true once they are stored, and to false if not yet. */
   write(entries: StorageEntries): Promise<boolean> {
-    entries.forEach((value, key) => this.pendingEntries.set(key, value));
+    if (this.pendingEntries.size === 0) this.pendingEntries = entries;
+    else entries.forEach((value, key) => this.pendingEntries.set(key, value));
     return this.flush();
   }
 

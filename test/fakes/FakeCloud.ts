@@ -8,8 +8,8 @@ import { CloudError } from '../../src/services/sync/CloudError';
 
 interface Zone {
   generationId: string;
-  /** Every change in order. A `json` of `null` is a purge. */
-  changes: { id: string; json: string | null }[];
+  /** The changes in order; `null` for one that was superseded. A `json` of `null` is a purge. */
+  changes: ({ id: string; json: string | null } | null)[];
   latestIndexById: Record<string, number>;
 }
 
@@ -62,7 +62,7 @@ export class FakeCloud {
   }
 
   getChanges(since: string | null): ChangePage {
-    const { changes, latestIndexById } = this.getZone();
+    const { changes } = this.getZone();
     const tokenPrefix = `${this.accountId}:${this.state.epoch}:`;
     if (since !== null && !since.startsWith(tokenPrefix)) {
       throw new CloudError('tokenExpired', `The token ${since} has expired.`);
@@ -75,17 +75,19 @@ export class FakeCloud {
       changeToken: `${tokenPrefix}${endIndex}`,
       hasMore: endIndex < changes.length,
     };
-    changes.slice(startIndex, endIndex).forEach(({ id, json }, offset) => {
-      if (latestIndexById[id] !== startIndex + offset) return;
-      if (json === null) page.purgedIds.push(id);
-      else page.records.push(parseJson(json));
-    });
+    for (const change of changes.slice(startIndex, endIndex)) {
+      if (change === null) continue;
+      if (change.json === null) page.purgedIds.push(change.id);
+      else page.records.push(parseJson(change.json));
+    }
     return page;
   }
 
   /** Stores `json` under `id` without validating it or applying the conflict rule. */
   appendChange(id: string, json: string | null) {
     const { changes, latestIndexById } = this.getZone();
+    const previousIndex = latestIndexById[id];
+    if (previousIndex !== undefined) changes[previousIndex] = null;
     latestIndexById[id] = changes.length;
     changes.push({ id, json });
   }
