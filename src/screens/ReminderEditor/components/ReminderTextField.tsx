@@ -32,8 +32,9 @@ export function ReminderTextField({ autoFocus }: { autoFocus: boolean }) {
         selection={isCaretAtEnd ? { start: text.length, end: text.length } : undefined}
         onFocus={() => setIsCaretAtEnd(false)}
         multiline
-        // Makes Return save. The popover's renderer does not know `submitBehavior`.
+        // Both make Return save: phones read `submitBehavior`, and the popover `blurOnSubmit`.
         blurOnSubmit
+        submitBehavior="submit"
         enterKeyHint="done"
         onSubmitEditing={() => void dispatch(saveDraft())}
         style={styles.input}
