@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StatusBar } from 'react-native';
 import { version } from '../../package.json';
 import { getColors } from '../../src/theme/colors';
 import { buildReminder } from '../buildReminder';
@@ -146,4 +147,12 @@ describe('Open at login', () => {
     expect(querySwitch()).not.toBeChecked();
     expect(screen.getByText('This couldn’t be changed')).toBeOnTheScreen();
   });
+});
+
+it('gives the status bar light content in the dark appearance', async () => {
+  await openSettings();
+
+  await pressControl('radio', 'Dark');
+
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
 });

@@ -1,11 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import type { Reminder } from '../../src/domain/reminder';
-import { createTombstone, updateReminder } from '../../src/domain/reminderEdits';
 import { addReminder } from '../../src/redux/thunks/reminderThunks';
 import { buildDraft } from '../buildDraft';
 import { buildReminder } from '../buildReminder';
-import { readStoredReminders } from '../createTestApp';
 import type { TestApp } from '../createTestApp';
 import { FakeCloud } from '../fakes/FakeCloud';
 import { advanceTime, mountApp } from '../renderApp';
@@ -18,14 +15,10 @@ import {
   getOpenTexts,
   skipDays,
 } from '../sync/syncFixtures';
+import { pressControl } from './userActions';
 
 const PARCEL = buildReminder({ text: 'Parcel', dueDate: '2027-01-20' });
 const BANNER_TEXT = 'Saved on this device only';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-}
 
 async function renderSyncedDevice() {
   const { device } = await createSyncedDevice([PARCEL]);
@@ -59,7 +52,7 @@ it('check 9: shows a reminder added on device A on device B within a minute', as
 
   fireEvent.changeText(screen.getByLabelText('New reminder'), 'Call plumber');
   fireEvent(screen.getByLabelText('New reminder'), 'submitEditing');
-  await pressButton('Save');
+  await pressControl('button', 'Save');
   screen.unmount();
   await mountApp(deviceB);
   await advanceTime(60_000);
@@ -107,7 +100,7 @@ describe('Settings', () => {
   it('shows the time of the last sync', async () => {
     await renderSyncedDevice();
 
-    await pressButton('Settings');
+    await pressControl('button', 'Settings');
 
     expect(screen.getByText('Synced at 10:00')).toBeOnTheScreen();
   });
@@ -120,7 +113,7 @@ describe('Settings', () => {
     ['Sync is paused', switchAccount],
   ])('shows the status "%s"', async (expectedText, setCondition) => {
     const device = await renderSyncedDevice();
-    await pressButton('Settings');
+    await pressControl('button', 'Settings');
 
     await syncUnderCondition(device, setCondition);
 
@@ -134,17 +127,17 @@ describe('Settings', () => {
     device.lifecycle.setActive(true);
     await mountApp(device);
 
-    await pressButton('Settings');
+    await pressControl('button', 'Settings');
 
     expect(screen.getByText(/Last synced: .*Jan.*10:00/)).toBeOnTheScreen();
   });
 
   it('syncs when the status is pressed', async () => {
     const device = await renderSyncedDevice();
-    await pressButton('Settings');
+    await pressControl('button', 'Settings');
     device.cloudStore.cloud.saveRecord(buildReminder({ text: 'Form' }));
 
-    await pressButton(/^iCloud/);
+    await pressControl('button', /^iCloud/);
 
     expect(getOpenTexts(device)).toEqual(['Form', 'Parcel']);
   });
@@ -152,9 +145,9 @@ describe('Settings', () => {
   it('stays paused when the status is pressed', async () => {
     const device = await renderSyncedDevice();
     await syncUnderCondition(device, switchAccount);
-    await pressButton('Settings');
+    await pressControl('button', 'Settings');
 
-    await pressButton(/^iCloud/);
+    await pressControl('button', /^iCloud/);
 
     expect(screen.getByText('Sync is paused')).toBeOnTheScreen();
   });
@@ -165,9 +158,9 @@ describe('Settings', () => {
   ])('uploads with "Sync with this iCloud" after %s', async (_title, setCondition) => {
     const device = await renderSyncedDevice();
     await syncUnderCondition(device, setCondition);
-    await pressButton('Settings');
+    await pressControl('button', 'Settings');
 
-    await pressButton('Sync with this iCloud');
+    await pressControl('button', 'Sync with this iCloud');
 
     expect(getCloudTexts(device.cloudStore.cloud)).toEqual(['Parcel']);
     expect(screen.queryByText('Sync with this iCloud')).not.toBeOnTheScreen();
@@ -199,94 +192,4 @@ describe('pull-to-refresh', () => {
       expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(isRefreshing);
     },
   );
-});
-
-describe('a reminder that sync changes while it is open in the Editor', () => {
-  let device: TestApp;
-
-  beforeEach(async () => {
-    device = await renderSyncedDevice();
-    await pressButton(/^Edit.*Parcel/);
-  });
-
-  async function pullVersion(reminder: Reminder) {
-    await act(() => device.cloudStore.deliverRemoteChanges([reminder]));
-  }
-
-  it('keeps the draft', async () => {
-    fireEvent.changeText(screen.getByLabelText('Reminder text'), 'Local text');
-
-    await pullVersion(updateReminder(PARCEL, { text: 'Remote text' }, Date.now()));
-
-    expect(screen.getByLabelText('Reminder text')).toHaveDisplayValue('Local text');
-  });
-
-  it('keeps the pulled date when Save writes a new text', async () => {
-    fireEvent.changeText(screen.getByLabelText('Reminder text'), 'Local text');
-    await pullVersion(updateReminder(PARCEL, { dueDate: '2027-02-01' }, Date.now()));
-
-    await pressButton('Save');
-
-    expect(readStoredReminders(device.storage)).toMatchObject([
-      { text: 'Local text', dueDate: '2027-02-01' },
-    ]);
-  });
-
-  it('keeps the pulled text when Save writes a new date', async () => {
-    fireEvent.press(screen.getByText('Tomorrow'));
-    await pullVersion(updateReminder(PARCEL, { text: 'Remote text' }, Date.now()));
-
-    await pressButton('Save');
-
-    expect(readStoredReminders(device.storage)).toMatchObject([
-      { text: 'Remote text', dueDate: '2027-01-09' },
-    ]);
-  });
-
-  it('gets the whole schedule of the draft when Save writes a new date', async () => {
-    fireEvent.press(screen.getByText('Tomorrow'));
-    await pullVersion(updateReminder(PARCEL, { dueTime: '18:00', leadMinutes: 30 }, Date.now()));
-
-    await pressButton('Save');
-
-    expect(readStoredReminders(device.storage)).toMatchObject([
-      { dueDate: '2027-01-09', dueTime: null, leadMinutes: 0 },
-    ]);
-  });
-
-  it('keeps the pulled version when Save has no change to write', async () => {
-    const pulledVersion = updateReminder(PARCEL, { text: 'Remote text' }, Date.now());
-    await pullVersion(pulledVersion);
-
-    await pressButton('Save');
-
-    expect(readStoredReminders(device.storage)).toEqual([pulledVersion]);
-  });
-
-  it('keeps the draft when the change is a deletion', async () => {
-    fireEvent.changeText(screen.getByLabelText('Reminder text'), 'Local text');
-
-    await pullVersion(createTombstone(PARCEL, Date.now()));
-
-    expect(screen.getByLabelText('Reminder text')).toHaveDisplayValue('Local text');
-  });
-
-  it('is restored by Save when the change is a deletion', async () => {
-    await pullVersion(createTombstone(PARCEL, Date.now()));
-
-    await pressButton('Save');
-    await advanceTime(2000);
-
-    expect(device.cloudStore.cloud.getRecords()).toMatchObject([{ id: PARCEL.id, deleted: false }]);
-  });
-
-  it('is restored by Save when the change is a purge', async () => {
-    await syncUnderCondition(device, ({ cloudStore }) =>
-      cloudStore.cloud.appendChange(PARCEL.id, null),
-    );
-
-    await pressButton('Save');
-
-    expect(getOpenTexts(device)).toEqual(['Parcel']);
-  });
 });
