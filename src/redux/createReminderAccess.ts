@@ -28,8 +28,8 @@ export function createReminderAccess(
   function flushStoreUpdate() {
     clearTimeout(updateTimer);
     updateTimer = undefined;
-    if (pendingChanges.length > 0)
-      dispatch(remindersReplaced(combineChanges(pendingChanges.splice(0))));
+    if (pendingChanges.length === 0) return;
+    dispatch(remindersReplaced(combineChanges(pendingChanges.splice(0))));
   }
 
   return {
