@@ -1,6 +1,6 @@
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -30,13 +30,18 @@ export function EditorPane() {
       {isOpen ? (
         <EditorForm key={formKey} />
       ) : (
-        <EmptyState
-          icon={SquarePen}
-          title={t('editor.nothingSelectedTitle')}
-          message={t('editor.nothingSelectedMessage')}
-        >
-          <Button label={t('editor.writeReminder')} onPress={() => dispatch(openNewReminder({}))} />
-        </EmptyState>
+        <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+          <EmptyState
+            icon={SquarePen}
+            title={t('editor.nothingSelectedTitle')}
+            message={t('editor.nothingSelectedMessage')}
+          >
+            <Button
+              label={t('editor.writeReminder')}
+              onPress={() => dispatch(openNewReminder({}))}
+            />
+          </EmptyState>
+        </ScrollView>
       )}
     </View>
   );
