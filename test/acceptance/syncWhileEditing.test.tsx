@@ -91,9 +91,8 @@ describe('a reminder that sync changes while it is open in the Editor', () => {
   });
 
   it('is restored by Save when the change is a purge', async () => {
-    await syncUnderCondition(device, ({ cloudStore }) =>
-      cloudStore.cloud.appendChange(PARCEL.id, null),
-    );
+    device.cloudStore.cloud.appendChange(PARCEL.id, null);
+    await act(() => device.cloudStore.emitChange());
 
     await pressControl('button', 'Save');
 
