@@ -19,6 +19,20 @@ test('groups a typed reminder under its day', async ({ page }) => {
   await expect(page.getByRole('heading')).toHaveText(['Friday', 'Tomorrow']);
 });
 
+test('shows the first row without a slide from its estimated position', async ({ page }) => {
+  await openPreview(page, 'scenario=empty');
+  const animatedProperties = await page.evaluateHandle(() => {
+    const properties = [];
+    document.addEventListener('transitionrun', ({ propertyName }) => properties.push(propertyName));
+    return properties;
+  });
+
+  await addReminder(page, 'Buy milk');
+  await getCheckbox(page, 'Buy milk').hover();
+
+  expect(await animatedProperties.jsonValue()).not.toContain('top');
+});
+
 test('continues typing at the end of the text in the Editor', async ({ page }) => {
   await openPreview(page, 'scenario=empty');
   await getField(page, 'New reminder').fill('Buy milk');

@@ -17,6 +17,7 @@ export function useRowMotion(listRef: RefObject<FlashListRef<ListItem> | null>) 
   const [listedReminders, setListedReminders] = useState(reminders);
   const [settledReminders, setSettledReminders] = useState(reminders);
   const [sections, setSections] = useState(latestSections);
+  const isListEmpty = sections.length === 0;
   const areSectionsStale = reminders !== listedReminders;
   if (!areSectionsStale && sections !== latestSections) setSections(latestSections);
 
@@ -26,9 +27,11 @@ export function useRowMotion(listRef: RefObject<FlashListRef<ListItem> | null>) 
       // Without this call, FlashList recycles the cells that should move.
       listRef.current?.prepareForLayoutAnimationRender();
       setListedReminders(reminders);
+      // An empty list has measured no row, so its first one would slide from a rough estimate.
+      if (isListEmpty) setSettledReminders(reminders);
     }, 0);
     return () => clearTimeout(timer);
-  }, [areSectionsStale, listRef, reminders]);
+  }, [areSectionsStale, isListEmpty, listRef, reminders]);
 
   useEffect(() => {
     if (areSectionsStale || reminders === settledReminders) return;
