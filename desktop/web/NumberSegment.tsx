@@ -3,12 +3,9 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import type { SyntheticEvent } from 'react';
 import { Icon } from '../../src/components/Icon';
+import { padToTwoDigits } from '../../src/domain/clockDigits';
 
 const KEY_DIRECTIONS: Record<string, 1 | -1> = { ArrowUp: 1, ArrowDown: -1 };
-
-export function padToTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
-}
 
 interface NumberSegmentProps {
   label: string;

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../src/components/Chip';
+import { NOON_HOUR, padToTwoDigits } from '../../src/domain/clockDigits';
 import { useSetting } from '../../src/hooks/useSetting';
 import type { DateTimePickerProps } from '../../src/platform/DateTimePicker';
-import { NumberSegment, padToTwoDigits } from './NumberSegment';
+import { NumberSegment } from './NumberSegment';
 
-const NOON_HOUR = 12;
 const MINUTE_STEP = 5;
 
 /** `<input type="time">` follows the system's locale; this follows the app's clock setting. */

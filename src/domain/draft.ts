@@ -1,6 +1,7 @@
 import { UNTIMED_ALERT_TIME } from './alerts';
 import { clampDate } from './calendar';
 import type { ClockTime, IsoDate, WallClock } from './calendar';
+import { padToTwoDigits } from './clockDigits';
 import type { Frequency, RecurrenceRule, Reminder, Schedule } from './reminder';
 import { createReminder, updateReminder } from './reminderEdits';
 
@@ -37,7 +38,7 @@ export function getDefaultTime(dueDate: IsoDate | null, now: WallClock): ClockTi
   if (dueDate !== now.date) return UNTIMED_ALERT_TIME;
   if (now.time >= '23:00') return '23:59';
   const nextHour = Number(now.time.slice(0, 2)) + 1;
-  return `${String(nextHour).padStart(2, '0')}:00`;
+  return `${padToTwoDigits(nextHour)}:00`;
 }
 
 function hasTextChanged(initialDraft: Draft, draft: Draft): boolean {

@@ -14,6 +14,7 @@ import advancedFormat from 'dayjs/plugin/advancedFormat';
 import type { TFunction } from 'i18next';
 import { addDays, toCalendarDay } from '../domain/calendar';
 import type { ClockTime, IsoDate } from '../domain/calendar';
+import { NOON_HOUR } from '../domain/clockDigits';
 import type { Language } from '../domain/language';
 import type { ClockFormat } from '../domain/settings';
 import { getI18n } from './getI18n';
@@ -23,7 +24,6 @@ dayjs.extend(advancedFormat);
 
 type DateStyle = 'compactDate' | 'shortDate' | 'longDate';
 
-const NOON_HOUR = 12;
 const YEAR_LENGTH = 4;
 
 /** dayjs's `pt` locale omits the accent of "sáb". */

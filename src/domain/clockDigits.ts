@@ -1,0 +1,5 @@
+export const NOON_HOUR = 12;
+
+export function padToTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
