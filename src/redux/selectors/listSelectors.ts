@@ -73,7 +73,9 @@ export const selectListedReminders = createSelector([selectListItems], (items) =
 );
 
 export function selectSelectedReminder(state: RootState): Reminder | undefined {
-  return selectListedReminders(state).find(({ id }) => id === state.list.selectedId);
+  const { selectedId } = state.list;
+  if (selectedId === null) return undefined;
+  return selectListedReminders(state).find(({ id }) => id === selectedId);
 }
 
 /** The row that is open in the Editor, or else the one selected with the keyboard. */
